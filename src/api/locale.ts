@@ -1,0 +1,18 @@
+import { getCalendars, getLocales } from 'expo-localization';
+
+import type { Locale } from './types';
+
+export const locale: Locale = {
+  getDeviceLocale() {
+    const locales = getLocales();
+    const [{ regionCode, measurementSystem, temperatureUnit }] = locales;
+    const [{ uses24hourClock }] = getCalendars();
+    return {
+      languageCodes: locales.flatMap(({ languageCode }) => languageCode ?? []),
+      regionCode,
+      measurementSystem,
+      temperatureUnit,
+      uses24HourClock: uses24hourClock,
+    };
+  },
+};
