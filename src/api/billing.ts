@@ -5,17 +5,6 @@ import type { Entitlement } from '../utils/pro/types';
 /** The id of the yearly subscription in both App Store Connect and Play Console. */
 export const PRO_PRODUCT_ID = 'pumpwise_pro_yearly';
 
-const PERIOD_PATTERN = /^P(?:(\d+)Y)?(?:(\d+)M)?(?:(\d+)W)?(?:(\d+)D)?$/;
-
-function convertPeriodToDays(period: string): number {
-  const match = PERIOD_PATTERN.exec(period);
-  if (match === null) {
-    throw new Error(`period "${period}" is not an ISO 8601 duration.`);
-  }
-  const [, years = 0, months = 0, weeks = 0, days = 0] = match;
-  return Number(years) * 365 + Number(months) * 30 + Number(weeks) * 7 + Number(days);
-}
-
 function convertToEntitlement(subscription: StoreSubscription): Entitlement {
   const { expiresAtMs, inTrial, willAutoRenew } = subscription;
   const expiresAt = expiresAtMs ? new Date(expiresAtMs).toISOString() : null;
@@ -35,8 +24,7 @@ export function createBilling(storeBilling: StoreBillingModule): Billing {
 
   return {
     async getOffer() {
-      const { price, trialPeriod } = await storeBilling.getOffer(PRO_PRODUCT_ID);
-      const trialDays = trialPeriod ? convertPeriodToDays(trialPeriod) : null;
+      const { price, trialDays = null } = await storeBilling.getOffer(PRO_PRODUCT_ID);
       return { productId: PRO_PRODUCT_ID, price, trialDays };
     },
     async purchase() {
@@ -52,8 +40,8 @@ export function createBilling(storeBilling: StoreBillingModule): Billing {
       return resolveEntitlement(await storeBilling.getActiveSubscription(PRO_PRODUCT_ID));
     },
     onChange(listener) {
-      const subscription = storeBilling.addListener('onEntitlementChange', () => listener());
-      return () => subscription.remove();
+      const eventSubscription = storeBilling.addListener('onEntitlementChange', () => listener());
+      return () => eventSubscription.remove();
     },
     openSubscriptionManagement: () => storeBilling.openSubscriptionManagement(PRO_PRODUCT_ID),
   };
