@@ -11,7 +11,8 @@ import {
 /**
  * The `file` domain is the document directory. An include rule excludes everything else, so no
  * shared preferences are backed up: SecureStore, the widget snapshot and the scheduled
- * notifications are valid only on the device that wrote them.
+ * notifications are valid only on the device that wrote them. Add no exclude rule for them: Android
+ * Lint fails a release build that excludes a path outside the included domains.
  */
 const RULES = { include: { $: { domain: 'file', path: '.' } } };
 
