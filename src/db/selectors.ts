@@ -1,0 +1,54 @@
+import type { AppState } from './store';
+import { roundToDigits } from '../utils/numbers';
+import { isProActive } from '../utils/pro/entitlement';
+import { containsProData } from '../utils/pro/freeMode';
+import { createRecommendation, type Recommendation } from '../utils/pro/recommendation';
+import type { Profile } from '../utils/profiles/types';
+
+export function selectIsPro(state: AppState): boolean {
+  return isProActive(state.entitlement, state.entitlementTime, state.lastFailedCheckTime);
+}
+
+export function selectIsOnboarded(state: AppState): boolean {
+  return state.profiles.length > 0;
+}
+
+/** Whether the rider has Pro data but no Pro, after a lapse or an import. */
+export function selectHasLockedData(state: AppState): boolean {
+  return !selectIsPro(state) && containsProData(state.profiles);
+}
+
+/** Without Pro, or with an unknown `activeProfileId`, the first profile is active. */
+export function selectActiveProfile(state: AppState): Profile {
+  const { profiles, settings } = state;
+  const [firstProfile] = profiles;
+  if (!firstProfile)
+    throw new Error('state.profiles is empty: no profile is active before onboarding.');
+  if (!selectIsPro(state)) return firstProfile;
+  return profiles.find(({ id }) => id === settings.activeProfileId) ?? firstProfile;
+}
+
+const recommendationCache = new WeakMap<Profile, Recommendation>();
+
+/** Memoized per profile object, so the result keeps its identity until an input changes. */
+export function selectRecommendation(
+  state: AppState,
+  profile: Profile = selectActiveProfile(state),
+): Recommendation {
+  const isPro = selectIsPro(state);
+  const cached = recommendationCache.get(profile);
+  if (cached?.isPro === isPro) return cached;
+  const recommendation = createRecommendation(profile, isPro);
+  recommendationCache.set(profile, recommendation);
+  return recommendation;
+}
+
+/** Returns the weight change that can be applied to the other profiles, or 0 if there is none. */
+export function selectWeightDifferenceKg(state: AppState): number {
+  const { weightBaseline, profiles } = state;
+  const profile = selectActiveProfile(state);
+  if (weightBaseline?.profileId !== profile.id || profiles.length < 2 || !selectIsPro(state))
+    return 0;
+  const differenceKg = profile.totalWeightKg - weightBaseline.totalWeightKg;
+  return roundToDigits(differenceKg, 1) === 0 ? 0 : differenceKg;
+}
