@@ -1,0 +1,74 @@
+import { type ReactElement, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { useColors } from '../../theme/colors';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/layout';
+import { MAX_FONT_SCALE, TYPOGRAPHY } from '../../theme/typography';
+import { Text } from '../base/Text';
+
+interface UnitInputProps extends Pick<
+  TextInputProps,
+  | 'aria-label'
+  | 'accessibilityHint'
+  | 'value'
+  | 'placeholder'
+  | 'keyboardType'
+  | 'onChangeText'
+  | 'onBlur'
+> {
+  /** Shown after the text. Null gives the text the whole width. */
+  unitSymbol: string | null;
+  isInvalid: boolean;
+}
+
+export function UnitInput({ unitSymbol, isInvalid, ...input }: UnitInputProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const inputRef = useRef<TextInput>(null);
+  const color = isInvalid ? 'error' : 'text';
+  return (
+    <View style={styles.container}>
+      <TextInput
+        {...input}
+        ref={inputRef}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        selectTextOnFocus
+        // An iOS number pad has no return key, so React Native adds a toolbar with this label.
+        returnKeyType="done"
+        inputAccessoryViewButtonLabel={t('common.done')}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        placeholderTextColor={colors.textSecondary}
+        style={[styles.input, unitSymbol === null && styles.centered, { color: colors[color] }]}
+      />
+      {unitSymbol !== null && (
+        <Text
+          aria-hidden
+          suppressHighlighting
+          variant="bodyStrong"
+          color={color}
+          style={styles.unit}
+          onPress={() => inputRef.current?.focus()}
+        >
+          {unitSymbol}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexDirection: 'row', alignItems: 'center' },
+  input: {
+    ...TYPOGRAPHY.input,
+    flex: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    padding: 0,
+    textAlign: 'right',
+  },
+  centered: { textAlign: 'center' },
+  unit: { minWidth: 30, paddingLeft: SPACING.xs, paddingVertical: SPACING.sm },
+});
