@@ -26,7 +26,7 @@ const nonAdapterPaths = layerZones
   .filter((path) => path !== './src/api');
 
 module.exports = defineConfig([
-  globalIgnores(['dist', 'ios', 'android', '**/.expo', 'test-results', 'coverage']),
+  globalIgnores(['**/dist', 'ios', 'android', '**/.expo', 'test-results', 'coverage']),
   expoConfig,
   prettierConfig,
   {

@@ -21,7 +21,7 @@ module.exports = {
   projects: [
     {
       displayName: 'unit',
-      testEnvironment: 'node',
+      testEnvironment: '<rootDir>/dev/testing/TimeZoneEnvironment.js',
       testMatch: ['<rootDir>/{src,dev,modules,plugins,scripts}/**/*.test.ts'],
     },
     createScreenProject('ios'),

@@ -8,6 +8,7 @@ import { FakeWidget } from '../widget.fake';
 import { BrowserTimePicker } from './BrowserTimePicker';
 import { browserFileExchange } from './fileExchange';
 import { loadFonts } from './loadFonts';
+import './preview.css';
 
 const BILLING_STATE_KEY = 'billingState';
 
@@ -34,12 +35,14 @@ function createNotifications(parameters: URLSearchParams): Notifications {
 
 /** A browser exposes no unit preferences, so the preview starts with metric units. */
 function getDeviceLocale(): DeviceLocale {
-  const { language, region } = new Intl.Locale(new Intl.DateTimeFormat().resolvedOptions().locale);
+  const { locale, timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+  const { language, region } = new Intl.Locale(locale);
   return {
     languageCodes: [language],
     regionCode: region ?? null,
     measurementSystem: null,
     temperatureUnit: null,
+    timeZone,
     uses24HourClock: null,
   };
 }
@@ -64,6 +67,7 @@ export function createBrowserServices(): Services {
     locale: { getDeviceLocale },
     lifecycle: {
       hideSplashScreen() {},
+      reloadApp: () => location.reload(),
       onForeground(listener) {
         window.addEventListener('focus', listener);
         return () => window.removeEventListener('focus', listener);

@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import * as SplashScreen from 'expo-splash-screen';
 import { AppState } from 'react-native';
 
@@ -17,5 +18,6 @@ export function createLifecycle(): Lifecycle {
       return () => subscription.remove();
     },
     hideSplashScreen: () => SplashScreen.hide(),
+    reloadApp: () => void reloadAppAsync(),
   };
 }

@@ -6,12 +6,13 @@ export const locale: Locale = {
   getDeviceLocale() {
     const locales = getLocales();
     const [{ regionCode, measurementSystem, temperatureUnit }] = locales;
-    const [{ uses24hourClock }] = getCalendars();
+    const [{ timeZone, uses24hourClock }] = getCalendars();
     return {
       languageCodes: locales.flatMap(({ languageCode }) => languageCode ?? []),
       regionCode,
       measurementSystem,
       temperatureUnit,
+      timeZone,
       uses24HourClock: uses24hourClock,
     };
   },

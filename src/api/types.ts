@@ -79,6 +79,8 @@ export interface Locale {
 export interface Lifecycle {
   onForeground(listener: () => void): Unsubscribe;
   hideSplashScreen(): void;
+  /** Replaces the JavaScript runtime and starts the app again. */
+  reloadApp(): void;
 }
 
 export interface Confirmation {

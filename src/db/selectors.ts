@@ -1,4 +1,4 @@
-import type { AppState } from './store';
+import type { AppState, SaveFailure } from './store';
 import { roundToDigits } from '../utils/numbers';
 import { isProActive } from '../utils/pro/entitlement';
 import { containsProData } from '../utils/pro/freeMode';
@@ -51,4 +51,8 @@ export function selectWeightDifferenceKg(state: AppState): number {
     return 0;
   const differenceKg = profile.totalWeightKg - weightBaseline.totalWeightKg;
   return roundToDigits(differenceKg, 1) === 0 ? 0 : differenceKg;
+}
+
+export function selectSaveFailure(state: AppState): SaveFailure | null {
+  return Object.values(state.saveFailures).find((failure) => failure !== null) ?? null;
 }

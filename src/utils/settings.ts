@@ -25,6 +25,7 @@ export interface DeviceLocale {
   regionCode: string | null;
   measurementSystem: 'metric' | 'us' | 'uk' | null;
   temperatureUnit: 'celsius' | 'fahrenheit' | null;
+  timeZone: string | null;
   uses24HourClock: boolean | null;
 }
 

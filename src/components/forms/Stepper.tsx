@@ -10,7 +10,7 @@ import type { Range } from '../../utils/numbers';
 import { useFontScale } from '../base/useFontScale';
 import { IconButton } from '../buttons/IconButton';
 
-const VALUE_WIDTH = 74;
+const VALUE_WIDTH = 78;
 
 interface StepperProps {
   label: string;

@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
     textAlign: 'right',
   },
   centered: { textAlign: 'center' },
-  unit: { minWidth: 30, paddingLeft: SPACING.xs, paddingVertical: SPACING.sm },
+  unit: { minWidth: 34, paddingLeft: SPACING.xs, paddingVertical: SPACING.sm },
 });

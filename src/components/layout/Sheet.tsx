@@ -53,6 +53,7 @@ export function Sheet({ title, onBack, onClosed, children }: SheetProps): ReactE
   return (
     <ActionSheet
       ref={sheetRef}
+      testIDs={{ sheet: 'sheet' }}
       // The sheet's own pan gesture would compete with sliders and drag handles.
       gestureEnabled={false}
       drawUnderStatusBar={false}

@@ -5,6 +5,7 @@ import type { Runtime } from '../runtime';
 import { subscribeEntitlementCache, subscribeEntitlementChecks } from './entitlement';
 import { subscribeFile } from './persistence';
 import { subscribeReminders } from './reminders';
+import { subscribeTimeZone } from './timeZone';
 import { subscribeWidget } from './widget';
 
 function subscribeLanguage({ store, i18n }: Runtime): Unsubscribe {
@@ -22,6 +23,7 @@ export function registerSubscribers(runtime: Runtime, files: JsonFile<FileKey>[]
     subscribeEntitlementChecks(runtime),
     subscribeWidget(runtime),
     subscribeReminders(runtime),
+    subscribeTimeZone(runtime),
   ];
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }

@@ -32,7 +32,7 @@ export function CalculatorHeader({ onOpenSwitcher }: { onOpenSwitcher(): void })
         style={[styles.chip, { backgroundColor: colors.surface }]}
       >
         <Text
-          variant={name.length > MAX_TITLE_LENGTH ? 'bodyStrong' : 'title'}
+          variant={name.length > MAX_TITLE_LENGTH ? 'labelStrong' : 'title'}
           maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
           style={styles.name}
         >

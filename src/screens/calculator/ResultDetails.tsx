@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     justifyContent: 'center',
-    minHeight: 56,
+    minHeight: 60,
     paddingLeft: SPACING.xs,
     paddingVertical: SPACING.xs,
   },

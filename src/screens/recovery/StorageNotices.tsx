@@ -7,12 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/buttons/IconButton';
 import { StatusBanner } from '../../components/layout/Banner';
 import { useAppState, useRuntime } from '../../db/hooks';
-import type { AppState } from '../../db/store';
+import { selectSaveFailure } from '../../db/selectors';
 import { SPACING } from '../../theme/layout';
-
-function selectSaveFailure(state: AppState): AppState['saveFailures']['profiles'] {
-  return Object.values(state.saveFailures).find((failure) => failure !== null) ?? null;
-}
 
 /** Reports load and save failures below whichever screen is open. */
 export function StorageNotices(): ReactElement | null {

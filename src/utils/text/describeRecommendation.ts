@@ -81,7 +81,8 @@ export function describeConditions(setup: BikeSetup, context: TextContext): stri
     );
   }
   if (isFineTuned(setup)) conditions.push(t('result.fineTuned'));
-  return conditions.join(' · ');
+  // No-break spaces keep each condition on one line.
+  return conditions.map((condition) => condition.replaceAll(' ', '\u00A0')).join('\u00A0· ');
 }
 
 /** Example: `Road · 28 mm · Tubeless`. */
