@@ -10,6 +10,7 @@ import {
   launchProApp,
   pressButton,
   selectOption,
+  switchProfile,
   toggleSwitch,
   typeText,
 } from '../dev/testing/app';
@@ -91,12 +92,10 @@ test('5: the front fine-tune stops at +0.5 bar and leaves the rear unchanged', a
 
 test('6: each profile shows its own rear width', async () => {
   await launchProApp([RACE_BIKE, { ...GRAVEL_BIKE, rearWidthMm: 45 }]);
-  await pressButton(/switch bike/);
-  await selectOption(/^Gravel bike/);
+  await switchProfile('Gravel bike');
   expect(getField('Rear tire')).toHaveDisplayValue('45');
 
-  await pressButton(/switch bike/);
-  await selectOption(/^Race bike/);
+  await switchProfile('Race bike');
   expect(getField('Rear tire')).toHaveDisplayValue('28');
 });
 
@@ -171,8 +170,7 @@ test('11: German applies to every open screen and to Explanation', async () => {
 
 test('12: the widget snapshot follows a profile switch', async () => {
   const device = await launchProApp([RACE_BIKE, GRAVEL_BIKE]);
-  await pressButton(/switch bike/);
-  await selectOption(/^Gravel bike/);
+  await switchProfile('Gravel bike');
 
   expect(device.widget.snapshot).toMatchObject({
     isPro: true,

@@ -38,15 +38,15 @@ export function restartApp(device, onCommit?: () => void) {
   return renderApp(device, onCommit);
 }
 
-/** Runs `triggerEvent`, which stands for something outside the app, and lets its effects finish. */
+/** Runs `triggerEvent` and lets its effects finish. */
 export async function simulateEvent(triggerEvent: () => void) {
   await act(async () => triggerEvent());
   await advanceTime();
 }
 
 async function pressControl(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
+  await simulateEvent(() => fireEvent.press(screen.getByRole(role, { name })));
+  // A sheet's follow-up action starts its own timers.
   await advanceTime(0);
 }
 
@@ -91,4 +91,15 @@ export async function dragSlider(label: string, stepCount: number) {
   }
   return () =>
     simulateEvent(() => getSlider().props.onRNCSliderSlidingComplete(createEvent(stepCount)));
+}
+
+export async function switchProfile(name: string) {
+  await pressButton(/switch bike/);
+  await selectOption(new RegExp(`^${name},`));
+}
+
+export function performAccessibilityAction(element, actionName: string) {
+  return simulateEvent(() =>
+    fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } }),
+  );
 }

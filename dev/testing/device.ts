@@ -76,3 +76,9 @@ export function createPickedFile(text: string) {
 export function createPendingPromise() {
   return new Promise<never>(() => {});
 }
+
+/** Replacements for an asynchronous service method. */
+export const SERVICE_FAULTS = [
+  ['rejects', () => Promise.reject(new Error('The service failed.'))],
+  ['never responds', createPendingPromise],
+];

@@ -6,7 +6,7 @@ const DECIMAL_PATTERN = new RegExp(`^([+-]?) ?(${UNSIGNED_DECIMAL_SOURCE})$`);
 /** Maps full-width characters, dashes and whitespace runs to their ASCII forms, and trims. */
 export function normalizeTypedText(text: string): string {
   return text
-    .normalize('NFKC')
+    .replace(/[\uFF01-\uFF5E]/g, (character) => character.normalize('NFKC'))
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/\s+/g, ' ')
     .trim();

@@ -20,7 +20,7 @@ function normalizeSize(text: string): string {
   return normalizeTypedText(text)
     .toLowerCase()
     .replace(/[×✕*]/g, 'x')
-    .replace(/[“”„«»]|['‘’‚′]{2}/g, '"');
+    .replace(/[“”„«»″]|['‘’‚′]{2}/g, '"');
 }
 
 /** Returns the width in mm of a size as printed on a sidewall, or null if `text` is unreadable. */

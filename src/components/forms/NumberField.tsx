@@ -66,7 +66,7 @@ export function NumberField({
   const error = draft && describeInputError(draft.validation, rules, context);
 
   function stepValue(direction: 1 | -1): void {
-    discardDraft();
+    if (draft) discardDraft();
     onChange(value === null ? (firstStepValue ?? null) : stepStoredValue(value, direction, scale));
   }
 
