@@ -10,7 +10,7 @@ const APPLICATION_ID = 'com.pumpwise.app';
 const BUILD_NUMBER = 1;
 
 const FONT_PACKAGE = '@expo-google-fonts/barlow';
-const FONTS = [
+export const FONTS = [
   { weight: 400, path: `${FONT_PACKAGE}/400Regular/Barlow_400Regular.ttf` },
   { weight: 600, path: `${FONT_PACKAGE}/600SemiBold/Barlow_600SemiBold.ttf` },
   { weight: 700, path: `${FONT_PACKAGE}/700Bold/Barlow_700Bold.ttf` },

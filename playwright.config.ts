@@ -10,6 +10,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
+  projects: [{ name: 'tests' }, { name: 'benchmark', testMatch: 'benchmark.ts', timeout: 900_000 }],
   use: {
     baseURL: process.env.PREVIEW_URL,
     actionTimeout: 15_000,

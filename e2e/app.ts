@@ -72,3 +72,12 @@ export async function dragByTouch(target: Locator, deltaX: number, deltaY: numbe
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
+
+export async function pickFile(page: Page, buttonName: string, text: string) {
+  const chooser = page.waitForEvent('filechooser');
+  await tapButton(page, buttonName);
+  await (
+    await chooser
+  ).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) });
+  await waitForSheet(page);
+}

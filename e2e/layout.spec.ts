@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { launchApp, tapButton, waitForSheet } from './app';
+import { launchApp, pickFile, tapButton, waitForSheet } from './app';
 import { findLayoutFaults } from './findLayoutFaults';
 import { createProfiles, FAT_BIKE, GRAVEL_BIKE, RACE_BIKE } from '../dev/fixtures/profiles';
 import { createBackupFile } from '../src/db/files/backup';
@@ -44,19 +44,6 @@ for (const viewport of VIEWPORTS) {
       }
 
       const tapRow = (page, label) => tapButton(page, new RegExp(`^${label},`));
-
-      async function importFile(page, text) {
-        const chooser = page.waitForEvent('filechooser');
-        await tapButton(page, t('backup.import'));
-        await (
-          await chooser
-        ).setFiles({
-          name: 'backup.json',
-          mimeType: 'application/json',
-          buffer: Buffer.from(text),
-        });
-        await waitForSheet(page);
-      }
 
       test('Onboarding and the free Calculator', async ({ page }) => {
         await launchApp(page);
@@ -112,13 +99,14 @@ for (const viewport of VIEWPORTS) {
         });
         await tapButton(page, t('settings.title'));
         await checkLayout(page, 'settings');
-        await importFile(
+        await pickFile(
           page,
+          t('backup.import'),
           createBackupFile(createProfiles([...BIKES, GRAVEL_BIKE]), new Date()).text,
         );
         await checkLayout(page, 'import');
         await tapButton(page, t('common.close'));
-        await importFile(page, 'not a backup');
+        await pickFile(page, t('backup.import'), 'not a backup');
         await checkLayout(page, 'importError');
         await tapButton(page, t('common.close'));
         for (const document of ['terms', 'privacy']) {
