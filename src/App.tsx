@@ -7,7 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import type { Services } from './api/types';
 import { ErrorBoundary } from './components/base/ErrorBoundary';
-import { RuntimeContext } from './db/hooks';
+import { RuntimeContext, TextContextProvider } from './db/hooks';
 import { Navigator } from './screens/navigation/Navigator';
 import { RecoveryScreen } from './screens/recovery/RecoveryScreen';
 import { StorageNotices } from './screens/recovery/StorageNotices';
@@ -27,7 +27,9 @@ function App({ runtime, startSubscribers }: StartedApp): ReactElement {
             <ColorsContext value={colors}>
               <StatusBar style="auto" />
               <ErrorBoundary fallback={RecoveryScreen}>
-                <Navigator />
+                <TextContextProvider>
+                  <Navigator />
+                </TextContextProvider>
               </ErrorBoundary>
               <StorageNotices />
             </ColorsContext>

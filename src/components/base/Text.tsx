@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
 import { type ColorRole, useColors } from '../../theme/colors';
@@ -9,7 +9,7 @@ interface TextProps extends NativeTextProps {
   color?: ColorRole;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   style,
@@ -23,6 +23,6 @@ export function Text({
       {...props}
     />
   );
-}
+});
 
 const styles = StyleSheet.create(TYPOGRAPHY);

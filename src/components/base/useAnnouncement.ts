@@ -1,17 +1,15 @@
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-const DEBOUNCE_MS = 600;
+export const ANNOUNCEMENT_DEBOUNCE_MS = 600;
 
-/** Has the screen reader announce `message` once it has stopped changing, unless it is `initialMessage`. */
-export function useAnnouncement(message: string, initialMessage = ''): void {
-  const lastMessage = useRef(initialMessage);
+/** Has the screen reader announce `message` once it has stopped changing. */
+export function useAnnouncement(message: string): void {
   useEffect(() => {
-    if (message === lastMessage.current) return;
-    const timer = setTimeout(() => {
-      lastMessage.current = message;
-      AccessibilityInfo.announceForAccessibility(message);
-    }, DEBOUNCE_MS);
+    const timer = setTimeout(
+      () => AccessibilityInfo.announceForAccessibility(message),
+      ANNOUNCEMENT_DEBOUNCE_MS,
+    );
     return () => clearTimeout(timer);
   }, [message]);
 }

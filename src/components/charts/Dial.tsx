@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Circle, Path, Svg } from 'react-native-svg';
 
 import { useColors } from '../../theme/colors';
-import type { Range } from '../../utils/numbers';
+import type { DialReading } from '../../utils/pressure/createDialReading';
 
 const WIDTH = 144;
 const HEIGHT = 112;
@@ -62,27 +62,31 @@ const DialFace = memo(function DialFace({
   );
 });
 
-interface DialProps {
-  value: number;
-  /** Drawn as an accent arc around the value. */
-  range: Range | null;
-  /** The span from here to `fullScale` is drawn in the error color. */
-  limit: number;
-  fullScale: number;
+interface DialProps extends DialReading {
+  /** The screen reader's text. Without it the dial is decorative. */
+  label?: string;
   /** Shown inside the arc. */
   children: ReactNode;
 }
 
-export function Dial({ value, range, limit, fullScale, children }: DialProps): ReactElement {
+export function Dial({
+  label,
+  value,
+  rangeLow,
+  rangeHigh,
+  limit,
+  fullScale,
+  children,
+}: DialProps): ReactElement {
   const colors = useColors();
   const { x, y } = getPoint(value / fullScale, ARC_RADIUS);
   return (
-    <View style={styles.dial}>
+    <View accessible={label !== undefined} role="group" aria-label={label} style={styles.dial}>
       <Svg width={WIDTH} height={HEIGHT} fill="none" style={styles.drawing}>
         <DialFace limitFraction={limit / fullScale} />
-        {range && (
+        {rangeHigh > rangeLow && (
           <Path
-            d={createArcPath(range.min / fullScale, range.max / fullScale)}
+            d={createArcPath(rangeLow / fullScale, rangeHigh / fullScale)}
             stroke={colors.accent}
             strokeWidth={10}
             strokeLinecap="round"

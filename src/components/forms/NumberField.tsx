@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
-import { type KeyboardTypeOptions, Platform, View } from 'react-native';
+import { type KeyboardTypeOptions, Platform } from 'react-native';
 
 import { FieldError } from './FieldError';
 import { Stepper } from './Stepper';
@@ -71,7 +71,7 @@ export function NumberField({
   }
 
   return (
-    <View>
+    <>
       <Row {...row} caption={echo ?? row.caption}>
         <Stepper label={row.label} value={inputValue} range={scale} onStep={stepValue}>
           <UnitInput
@@ -89,6 +89,6 @@ export function NumberField({
         </Stepper>
       </Row>
       {error !== null && <FieldError message={error} />}
-    </View>
+    </>
   );
 }

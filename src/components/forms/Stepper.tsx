@@ -1,8 +1,9 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { useColors } from '../../theme/colors';
 import { RADIUS } from '../../theme/layout';
@@ -21,31 +22,51 @@ interface StepperProps {
   children: ReactNode;
 }
 
-export function Stepper({ label, value, range, onStep, children }: StepperProps): ReactElement {
+interface StepButtonProps extends Pick<StepperProps, 'label' | 'onStep'> {
+  direction: 1 | -1;
+  isDisabled: boolean;
+}
+
+const StepButton = memo(function StepButton({
+  label,
+  direction,
+  isDisabled,
+  onStep,
+}: StepButtonProps): ReactElement {
   const { t } = useTranslation();
+  return (
+    <IconButton
+      icon={direction === 1 ? Plus : Minus}
+      color="accent"
+      label={t(direction === 1 ? 'field.increase' : 'field.decrease', { label })}
+      isDisabled={isDisabled}
+      onPress={() => onStep(direction)}
+    />
+  );
+});
+
+export function Stepper({ label, value, range, onStep, children }: StepperProps): ReactElement {
   const colors = useColors();
   const fontScale = useFontScale();
+  // A stable callback keeps both buttons out of the render that each edit causes.
+  const stepValue = useLatestCallback(onStep);
   return (
     <View style={[styles.stepper, { backgroundColor: colors.background }]}>
-      <IconButton
-        icon={Minus}
-        color="accent"
-        label={t('field.decrease', { label })}
-        isDisabled={value !== null && value <= range.min}
-        onPress={() => onStep(-1)}
+      <StepButton
+        label={label}
+        direction={-1}
+        isDisabled={value === range.min}
+        onStep={stepValue}
       />
-      <View style={{ width: VALUE_WIDTH * Math.max(fontScale, 1) }}>{children}</View>
-      <IconButton
-        icon={Plus}
-        color="accent"
-        label={t('field.increase', { label })}
-        isDisabled={value !== null && value >= range.max}
-        onPress={() => onStep(1)}
-      />
+      <View style={[styles.value, { width: VALUE_WIDTH * Math.max(fontScale, 1) }]}>
+        {children}
+      </View>
+      <StepButton label={label} direction={1} isDisabled={value === range.max} onStep={stepValue} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.control },
+  value: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,6 +1,6 @@
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useColors } from '../../theme/colors';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/layout';
@@ -26,9 +26,10 @@ export function UnitInput({ unitSymbol, isInvalid, ...input }: UnitInputProps): 
   const { t } = useTranslation();
   const colors = useColors();
   const inputRef = useRef<TextInput>(null);
+  const focusInput = useCallback(() => inputRef.current?.focus(), []);
   const color = isInvalid ? 'error' : 'text';
   return (
-    <View style={styles.container}>
+    <>
       <TextInput
         {...input}
         ref={inputRef}
@@ -50,17 +51,16 @@ export function UnitInput({ unitSymbol, isInvalid, ...input }: UnitInputProps): 
           variant="bodyStrong"
           color={color}
           style={styles.unit}
-          onPress={() => inputRef.current?.focus()}
+          onPress={focusInput}
         >
           {unitSymbol}
         </Text>
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flexDirection: 'row', alignItems: 'center' },
   input: {
     ...TYPOGRAPHY.input,
     flex: 1,

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ColorRole } from '../../theme/colors';
@@ -21,31 +21,32 @@ export interface RowProps {
   color?: ColorRole;
 }
 
-export function Row({
-  label,
-  caption,
-  hint,
-  icon,
-  color,
-  children,
-}: RowProps & { children?: ReactNode }): ReactElement {
+const RowLabel = memo(function RowLabel({ label, caption, icon, color }: RowProps): ReactElement {
   const fontScale = useFontScale();
   return (
-    <View style={styles.container}>
-      <View style={styles.line}>
-        <View style={[styles.leading, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
-          {icon && <Icon icon={icon} color={color ?? 'accent'} />}
-          <View style={styles.labels}>
-            <Text color={color}>{label}</Text>
-            {caption !== undefined && (
-              <Text variant="caption" color="textSecondary">
-                {caption}
-              </Text>
-            )}
-          </View>
-        </View>
-        {children !== undefined && <View style={styles.trailing}>{children}</View>}
+    <View style={[styles.leading, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
+      {icon && <Icon icon={icon} color={color ?? 'accent'} />}
+      <View style={styles.labels}>
+        <Text color={color}>{label}</Text>
+        {caption !== undefined && (
+          <Text variant="caption" color="textSecondary">
+            {caption}
+          </Text>
+        )}
       </View>
+    </View>
+  );
+});
+
+export function Row({
+  hint,
+  children,
+  ...label
+}: RowProps & { children?: ReactNode }): ReactElement {
+  return (
+    <View style={styles.row}>
+      <RowLabel {...label} />
+      {children !== undefined && <View style={styles.trailing}>{children}</View>}
       {hint !== undefined && (
         <Text variant="caption" color="textSecondary" style={styles.hint}>
           {hint}
@@ -56,13 +57,13 @@ export function Row({
 }
 
 const styles = StyleSheet.create({
-  container: { paddingVertical: SPACING.xs },
-  line: {
+  row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
     columnGap: SPACING.xs,
+    paddingVertical: SPACING.xs,
   },
   leading: {
     flexDirection: 'row',
@@ -74,5 +75,5 @@ const styles = StyleSheet.create({
   },
   labels: { flex: 1 },
   trailing: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, maxWidth: '100%' },
-  hint: { paddingVertical: SPACING.xs },
+  hint: { width: '100%', paddingVertical: SPACING.xs },
 });

@@ -8,6 +8,7 @@ import { NoticeOverlay } from './NoticeOverlay';
 import { ResultDetails } from './ResultDetails';
 import { ResultValues } from './ResultValues';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
+import { useResultAnnouncement } from './useResultAnnouncement';
 import { useIsSmallScreen } from '../../components/base/useIsSmallScreen';
 import { DarkPanel } from '../../components/layout/DarkPanel';
 import { FormScrollView } from '../../components/layout/FormScrollView';
@@ -31,6 +32,7 @@ export const CalculatorContent = memo(function CalculatorContent({
   const isKeyboardVisible = useIsKeyboardVisible();
   const insets = useSafeAreaInsets();
   const maxNoticeHeight = useWindowDimensions().height * NOTICE_HEIGHT_FRACTION + insets.bottom;
+  useResultAnnouncement();
   const details = <ResultDetails onFineTune={() => onOpenSheet('fineTune')} />;
 
   return (

@@ -7,15 +7,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { WeightChangeOffer } from './WeightChangeOffer';
 import { Text } from '../../components/base/Text';
-import { useAnnouncement } from '../../components/base/useAnnouncement';
 import { IconButton } from '../../components/buttons/IconButton';
 import { Banner } from '../../components/layout/Banner';
 import { useAppState, useTextContext } from '../../db/hooks';
-import { selectRecommendation, selectWeightDifferenceKg } from '../../db/selectors';
+import { selectNotices, selectWeightDifferenceKg } from '../../db/selectors';
 import { useColors } from '../../theme/colors';
 import { SPACING } from '../../theme/layout';
-import { describeNotices, type Notice } from '../../utils/text/describeNotices';
-import { describePressures } from '../../utils/text/describeRecommendation';
+import type { Notice } from '../../utils/text/describeNotices';
 
 const NoticeItem = memo(function NoticeItem({ title, message }: Notice): ReactElement {
   const { t } = useTranslation();
@@ -44,21 +42,21 @@ const NoticeItem = memo(function NoticeItem({ title, message }: Notice): ReactEl
   );
 });
 
+function NoticeList(): ReactElement[] {
+  const context = useTextContext();
+  const notices = useAppState((state) => selectNotices(state, context));
+  return notices.map((notice) => <NoticeItem key={notice.title ?? notice.message} {...notice} />);
+}
+
 /** Overlays the bottom of the screen, so that a notice never moves the control being edited. */
 export function NoticeOverlay({ maxHeight }: { maxHeight: number }): ReactElement | null {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const context = useTextContext();
-  const recommendation = useAppState(selectRecommendation);
+  const hasNotices = useAppState((state) => selectNotices(state, context).length > 0);
   const hasWeightOffer = useAppState((state) => selectWeightDifferenceKg(state) !== 0);
-  const notices = describeNotices(recommendation, context);
 
-  // One announcement covers the result and its warnings, because a second would interrupt the first.
-  const warningTitles = notices.flatMap(({ title }) => title ?? []);
-  const announcement = [describePressures(recommendation, context), ...warningTitles].join('. ');
-  useAnnouncement(announcement, announcement);
-
-  if (notices.length === 0 && !hasWeightOffer) return null;
+  if (!hasNotices && !hasWeightOffer) return null;
   return (
     <ScrollView
       persistentScrollbar
@@ -68,9 +66,7 @@ export function NoticeOverlay({ maxHeight }: { maxHeight: number }): ReactElemen
       ]}
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.sm }]}
     >
-      {notices.map((notice) => (
-        <NoticeItem key={notice.title ?? notice.message} {...notice} />
-      ))}
+      {hasNotices && <NoticeList />}
       {hasWeightOffer && <WeightChangeOffer />}
     </ScrollView>
   );

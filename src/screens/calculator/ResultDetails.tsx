@@ -20,13 +20,14 @@ const MIN_CONDITIONS_WIDTH = 120;
 
 function SecondaryValues({ wheel }: { wheel: Wheel }): ReactElement {
   const context = useTextContext();
-  const recommendation = useAppState(selectRecommendation);
-  const { t, language, pressureUnit } = context;
-  const value = formatPumpPressure(recommendation, wheel, {
-    language,
-    pressureUnit: pressureUnit === 'bar' ? 'psi' : 'bar',
-  });
-  const range = recommendation.isPro ? formatPressureRange(recommendation, wheel, context) : null;
+  const { t, language } = context;
+  const pressureUnit = context.pressureUnit === 'bar' ? 'psi' : 'bar';
+  const value = useAppState((state) =>
+    formatPumpPressure(selectRecommendation(state), wheel, { language, pressureUnit }),
+  );
+  const range = useAppState((state) =>
+    selectIsPro(state) ? formatPressureRange(selectRecommendation(state), wheel, context) : null,
+  );
   const spokenParts = [t(`wheel.${wheel}`), value, range && t('result.range', { range })];
   return (
     <Text
@@ -43,20 +44,15 @@ function SecondaryValues({ wheel }: { wheel: Wheel }): ReactElement {
 
 function Conditions(): ReactElement {
   const context = useTextContext();
-  const fontScale = useFontScale();
-  const conditions = useAppState((state) =>
-    describeConditions(selectRecommendation(state).profile, context),
-  );
-  const ridePressures = useAppState((state) =>
-    describeRidePressures(selectRecommendation(state), context),
-  );
+  const recommendation = useAppState(selectRecommendation);
+  const ridePressures = describeRidePressures(recommendation, context);
   return (
-    <View style={[styles.conditions, { flexBasis: MIN_CONDITIONS_WIDTH * fontScale }]}>
+    <>
       <Text variant="caption" color="textSecondary">
-        {conditions}
+        {describeConditions(recommendation.profile, context)}
       </Text>
       {ridePressures !== null && <Text variant="caption">{ridePressures}</Text>}
-    </View>
+    </>
   );
 }
 
@@ -64,6 +60,7 @@ function Conditions(): ReactElement {
 export function ResultDetails({ onFineTune }: { onFineTune(): void }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const fontScale = useFontScale();
   const isPro = useAppState(selectIsPro);
   const openPaywall = useOpenPaywall();
   return (
@@ -73,7 +70,9 @@ export function ResultDetails({ onFineTune }: { onFineTune(): void }): ReactElem
         <SecondaryValues wheel="rear" />
       </View>
       <View style={[styles.footer, { borderTopColor: colors.divider }]}>
-        <Conditions />
+        <View style={[styles.conditions, { flexBasis: MIN_CONDITIONS_WIDTH * fontScale }]}>
+          <Conditions />
+        </View>
         <Button
           variant="text"
           label={t('fineTune.title')}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { Text } from '../../components/base/Text';
 import { Dial } from '../../components/charts/Dial';
@@ -8,14 +9,11 @@ import { DarkPanel } from '../../components/layout/DarkPanel';
 import { useAppState, useTextContext } from '../../db/hooks';
 import { selectRecommendation } from '../../db/selectors';
 import { SPACING } from '../../theme/layout';
-import coefficients from '../../utils/pressure/coefficients.json';
-import { WHEELS } from '../../utils/profiles/types';
-import { describeWheelPressure } from '../../utils/text/describeRecommendation';
+import { createDialReading } from '../../utils/pressure/createDialReading';
+import { type Wheel, WHEELS } from '../../utils/profiles/types';
+import { appendUnit } from '../../utils/text/formatNumber';
 import { formatPumpValue } from '../../utils/text/formatPressure';
 import { getUnitSymbol } from '../../utils/units';
-
-/** A dial extends past the bike type's maximum, so that its red span is always visible. */
-const FULL_SCALE_FACTOR = 1.12;
 
 interface ResultValuesProps {
   isCollapsed: boolean;
@@ -23,45 +21,47 @@ interface ResultValuesProps {
   details: ReactElement;
 }
 
-export function ResultValues({ isCollapsed, details }: ResultValuesProps): ReactElement {
+function WheelDial({ wheel, wheelName }: { wheel: Wheel; wheelName: string }): ReactElement {
+  const context = useTextContext();
+  const { pressureUnit } = context;
+  const reading = useAppState(
+    useShallow((state) => createDialReading(selectRecommendation(state), wheel, pressureUnit)),
+  );
+  const valueText = useAppState((state) =>
+    formatPumpValue(selectRecommendation(state), wheel, context),
+  );
+  return (
+    <Dial {...reading} label={`${wheelName}: ${appendUnit(valueText, pressureUnit)}`}>
+      <Text variant="display" allowFontScaling={false}>
+        {valueText}
+      </Text>
+      <Text variant="label" color="textSecondary">
+        {getUnitSymbol(pressureUnit)}
+      </Text>
+    </Dial>
+  );
+}
+
+function CollapsedValues(): ReactElement {
   const context = useTextContext();
   const recommendation = useAppState(selectRecommendation);
-  if (isCollapsed) return <PressureBar recommendation={recommendation} context={context} />;
+  return <PressureBar recommendation={recommendation} context={context} />;
+}
 
-  const { profile, result, isPro } = recommendation;
-  const fullScale = coefficients.bikeTypes[profile.bikeType].maximumBar * FULL_SCALE_FACTOR;
+export function ResultValues({ isCollapsed, details }: ResultValuesProps): ReactElement {
+  const { t } = useTextContext();
+  if (isCollapsed) return <CollapsedValues />;
   return (
     <DarkPanel>
       <View style={styles.dials}>
-        {WHEELS.map((wheel) => {
-          const { pumpBar, rangeLowBar, rangeHighBar, maxPumpBar } = result[wheel];
-          return (
-            <View
-              key={wheel}
-              accessible
-              role="group"
-              aria-label={describeWheelPressure(recommendation, wheel, context)}
-              style={styles.wheel}
-            >
-              <Text variant="overline" color="textSecondary">
-                {context.t(`wheel.${wheel}`)}
-              </Text>
-              <Dial
-                value={pumpBar}
-                range={isPro ? { min: rangeLowBar, max: rangeHighBar } : null}
-                limit={maxPumpBar}
-                fullScale={fullScale}
-              >
-                <Text variant="display" allowFontScaling={false}>
-                  {formatPumpValue(recommendation, wheel, context)}
-                </Text>
-                <Text variant="label" color="textSecondary">
-                  {getUnitSymbol(context.pressureUnit)}
-                </Text>
-              </Dial>
-            </View>
-          );
-        })}
+        {WHEELS.map((wheel) => (
+          <View key={wheel} style={styles.wheel}>
+            <Text aria-hidden variant="overline" color="textSecondary">
+              {t(`wheel.${wheel}`)}
+            </Text>
+            <WheelDial wheel={wheel} wheelName={t(`wheel.${wheel}`)} />
+          </View>
+        ))}
       </View>
       {details}
     </DarkPanel>

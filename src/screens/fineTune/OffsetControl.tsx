@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Text } from '../../components/base/Text';
 import { Stepper } from '../../components/forms/Stepper';
@@ -53,9 +53,7 @@ export const OffsetControl = memo(function OffsetControl({
     <View>
       <Row label={label}>
         <Stepper label={label} value={value} range={scale} onStep={stepOffset}>
-          <Text variant="bodyStrong" style={styles.value}>
-            {valueText}
-          </Text>
+          <Text variant="bodyStrong">{valueText}</Text>
         </Stepper>
       </Row>
       <StepSlider
@@ -74,5 +72,3 @@ export const OffsetControl = memo(function OffsetControl({
     </View>
   );
 });
-
-const styles = StyleSheet.create({ value: { textAlign: 'center' } });

@@ -17,6 +17,14 @@ import { getInputScale } from '../../utils/profiles/inputScale';
 import { DEFAULT_SETUP } from '../../utils/profiles/setup';
 import { UnitRow } from '../settings/UnitRow';
 
+const ILLUSTRATION_READING = {
+  value: 0.62,
+  rangeLow: 0.54,
+  rangeHigh: 0.7,
+  limit: 0.88,
+  fullScale: 1,
+};
+
 export function OnboardingScreen(): ReactElement {
   const context = useTextContext();
   const { t } = context;
@@ -45,7 +53,7 @@ export function OnboardingScreen(): ReactElement {
     >
       <DarkPanel style={styles.introduction}>
         {!isSmallScreen && (
-          <Dial value={0.62} range={{ min: 0.54, max: 0.7 }} limit={0.88} fullScale={1}>
+          <Dial {...ILLUSTRATION_READING}>
             <View style={styles.emblem}>
               <Icon icon={Bike} size={52} />
             </View>

@@ -1,12 +1,17 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { type ReactElement, useCallback } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type ScrollView as NativeScrollView, StyleSheet, View } from 'react-native';
+import {
+  type NativeScrollEvent,
+  type ScrollView as NativeScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { ScrollView } from 'react-native-actions-sheet';
 import { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
-import { ProfileRow } from './ProfileRow';
+import { MIN_ROW_HEIGHT, ProfileRow } from './ProfileRow';
 import { useProGate } from './useProGate';
 import { Text } from '../../components/base/Text';
 import { Button } from '../../components/buttons/Button';
@@ -14,6 +19,9 @@ import { useAppState, useRuntime } from '../../db/hooks';
 import { SPACING } from '../../theme/layout';
 import { MAX_PROFILE_COUNT } from '../../utils/profiles/profileList';
 import type { Profile } from '../../utils/profiles/types';
+
+/** The sortable list is not virtualized, so rows are mounted in pages as the rider scrolls. */
+const PAGE_SIZE = 10;
 
 interface ProfileListProps {
   onOpenMenu(profileId: string): void;
@@ -26,18 +34,33 @@ export function ProfileList({ onOpenMenu, onCreate }: ProfileListProps): ReactEl
   const { isPro, runWithPro } = useProGate();
   const profiles = useAppState((state) => state.profiles);
   const scrollRef = useAnimatedRef<NativeScrollView>();
+  const [rowCount, setRowCount] = useState(PAGE_SIZE);
   const isFull = profiles.length >= MAX_PROFILE_COUNT;
   const renderRow = useCallback(
     ({ item }: { item: Profile }) => <ProfileRow profile={item} onOpenMenu={onOpenMenu} />,
     [onOpenMenu],
   );
 
+  function extendListNearEnd({
+    contentOffset,
+    contentSize,
+    layoutMeasurement,
+  }: NativeScrollEvent): void {
+    const isNearEnd = contentOffset.y + 2 * layoutMeasurement.height > contentSize.height;
+    if (isNearEnd && rowCount < profiles.length) setRowCount(rowCount + PAGE_SIZE);
+  }
+
   return (
     <>
-      <ScrollView ref={scrollRef} contentContainerStyle={styles.list}>
+      <ScrollView
+        ref={scrollRef}
+        style={styles.viewport}
+        contentContainerStyle={styles.list}
+        onScroll={({ nativeEvent }) => extendListNearEnd(nativeEvent)}
+      >
         <Sortable.Grid
           customHandle
-          data={profiles}
+          data={profiles.slice(0, rowCount)}
           renderItem={renderRow}
           scrollableRef={scrollRef}
           // The handle must activate before the sheet's pan recognizer, which is always attached.
@@ -68,6 +91,8 @@ export function ProfileList({ onOpenMenu, onCreate }: ProfileListProps): ReactEl
 }
 
 const styles = StyleSheet.create({
+  // Less than a page, so that the list can always be scrolled to the next one.
+  viewport: { maxHeight: (PAGE_SIZE - 1.5) * MIN_ROW_HEIGHT },
   list: { paddingHorizontal: SPACING.xs },
   footer: { gap: SPACING.sm, padding: SPACING.lg },
 });

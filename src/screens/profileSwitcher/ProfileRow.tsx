@@ -26,6 +26,8 @@ import { getUnitSymbol } from '../../utils/units';
 /** If less than this width is left for the name, the pressures wrap to their own line. */
 const MIN_NAME_WIDTH = 96;
 
+export const MIN_ROW_HEIGHT = 64;
+
 interface ProfileRowProps {
   profile: Profile;
   onOpenMenu(profileId: string): void;
@@ -104,7 +106,12 @@ export const ProfileRow = memo(function ProfileRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', borderTopWidth: 1 },
-  handle: { width: MIN_TOUCH_SIZE, height: 60, alignItems: 'center', justifyContent: 'center' },
+  handle: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_ROW_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   content: {
     flex: 1,
     flexDirection: 'row',

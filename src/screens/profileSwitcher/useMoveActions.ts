@@ -1,7 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useProGate } from './useProGate';
-import { useAppState, useRuntime } from '../../db/hooks';
+import { useAppState, useRuntime, useTextContext } from '../../db/hooks';
 
 const MOVES = [
   { name: 'moveUp', offset: -1 },
@@ -16,7 +14,7 @@ interface MoveAction {
 
 /** Returns the possible one-row moves: the alternative to dragging, for menus and screen readers. */
 export function useMoveActions(profileId: string): MoveAction[] {
-  const { t } = useTranslation();
+  const { t } = useTextContext();
   const { actions } = useRuntime();
   const { runWithPro } = useProGate();
   const index = useAppState((state) => state.profiles.findIndex(({ id }) => id === profileId));

@@ -11,19 +11,10 @@ import { calculatePressureAtWidth, resolveTireSystem } from '../pressure/calcula
 import type { Recommendation } from '../pro/recommendation';
 import { TIRE_WIDTH_RANGES_MM } from '../profiles/fieldRanges';
 import { getLuggageKg, isFineTuned } from '../profiles/setup';
-import { type BikeSetup, type BikeType, type Wheel, WHEELS } from '../profiles/types';
+import { type BikeSetup, type BikeType, WHEELS } from '../profiles/types';
 
 export function isSizedInInches(bikeType: BikeType): boolean {
   return bikeType === 'mtb' || bikeType === 'fat';
-}
-
-/** Example: `Front: 4.0 bar`. */
-export function describeWheelPressure(
-  recommendation: Recommendation,
-  wheel: Wheel,
-  context: TextContext,
-): string {
-  return `${context.t(`wheel.${wheel}`)}: ${formatPumpPressure(recommendation, wheel, context)}`;
 }
 
 /** Returns what a gauge reads at the ride temperature, or null without temperature compensation. */

@@ -1,4 +1,4 @@
-import { createContext, useContext, useMemo } from 'react';
+import { createContext, type ReactElement, type ReactNode, useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -20,7 +20,10 @@ export function useAppState<Value>(selector: (state: AppState) => Value): Value 
   return useStore(useRuntime().store, selector);
 }
 
-export function useTextContext(): TextContext {
+const SharedTextContext = createContext<TextContext | null>(null);
+
+/** Subscribes to the language and units once, instead of once for each component that shows text. */
+export function TextContextProvider({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const formats = useAppState(
     useShallow(({ settings: { language, pressureUnit, weightUnit, tempUnit } }) => ({
@@ -30,5 +33,12 @@ export function useTextContext(): TextContext {
       tempUnit,
     })),
   );
-  return useMemo(() => ({ ...formats, t }), [formats, t]);
+  const context = useMemo(() => ({ ...formats, t }), [formats, t]);
+  return <SharedTextContext value={context}>{children}</SharedTextContext>;
+}
+
+export function useTextContext(): TextContext {
+  const context = useContext(SharedTextContext);
+  if (!context) throw new Error('useTextContext requires a TextContextProvider.');
+  return context;
 }
