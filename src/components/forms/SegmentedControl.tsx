@@ -16,6 +16,8 @@ export interface SegmentedControlProps<Value> {
   getOptionLabel(option: Value): string;
   /** The screen reader's text for an option whose label is abbreviated. */
   getSpokenLabel?(option: Value): string;
+  /** Fixes the number of segments on a line, so that they wrap evenly. */
+  columnCount?: number;
   isOptionLocked?(option: Value): boolean;
   onChange(value: NoInfer<Value>): void;
 }
@@ -27,11 +29,13 @@ export function SegmentedControl<Value extends string | number>({
   value,
   getOptionLabel,
   getSpokenLabel = getOptionLabel,
+  columnCount,
   isOptionLocked,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const flexBasis = columnCount === undefined ? 'auto' : (`${100 / columnCount}%` as const);
   return (
     <View
       role="radiogroup"
@@ -51,7 +55,11 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => {
               if (!isSelected) onChange(option);
             }}
-            style={[styles.segment, isSelected && { backgroundColor: colors.accent }]}
+            style={[
+              styles.segment,
+              { flexBasis },
+              isSelected && { backgroundColor: colors.accent },
+            ]}
           >
             {isLocked && <Icon icon={Lock} color="textSecondary" size={12} />}
             <Text

@@ -5,7 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '../../theme/colors';
-import { RADIUS, SPACING } from '../../theme/layout';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/layout';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 import { useAnnouncement } from '../base/useAnnouncement';
@@ -20,7 +20,7 @@ export interface BannerProps {
   tone: keyof typeof TONES;
   title?: string;
   message?: string;
-  /** An icon button at the trailing edge. */
+  /** An icon button beside the title. */
   action?: ReactNode;
 }
 
@@ -29,15 +29,11 @@ export function Banner({ tone, title, message, action }: BannerProps): ReactElem
   const { icon, background, color } = TONES[tone];
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
-      <View
-        accessible
-        role={tone === 'warning' ? 'alert' : 'status'}
-        style={[styles.content, !action && styles.padded]}
-      >
+      <View accessible role={tone === 'warning' ? 'alert' : 'status'} style={styles.content}>
         <Icon icon={icon} color={color} size={18} />
         <View style={styles.texts}>
           {title !== undefined && (
-            <Text variant="labelStrong" color={color}>
+            <Text variant="labelStrong" color={color} style={styles.title}>
               {title}
             </Text>
           )}
@@ -48,7 +44,7 @@ export function Banner({ tone, title, message, action }: BannerProps): ReactElem
           )}
         </View>
       </View>
-      {action}
+      {action !== undefined && <View style={styles.action}>{action}</View>}
     </View>
   );
 }
@@ -60,14 +56,14 @@ export function StatusBanner(props: BannerProps & { message: string }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', alignItems: 'flex-start', borderRadius: RADIUS.card },
+  banner: { borderRadius: RADIUS.card },
   content: {
-    flex: 1,
     flexDirection: 'row',
     gap: SPACING.sm,
-    paddingLeft: SPACING.md,
-    paddingVertical: SPACING.md,
+    minHeight: MIN_TOUCH_SIZE,
+    padding: SPACING.md,
   },
-  padded: { paddingRight: SPACING.md },
   texts: { flex: 1 },
+  title: { paddingRight: SPACING.xl },
+  action: { position: 'absolute', top: 0, right: 0 },
 });

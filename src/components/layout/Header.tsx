@@ -40,6 +40,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: SPACING.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: SPACING.sm },
   indented: { paddingLeft: SPACING.md },
 });

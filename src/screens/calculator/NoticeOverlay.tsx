@@ -5,12 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { WeightChangeOffer } from './WeightChangeOffer';
 import { Text } from '../../components/base/Text';
 import { IconButton } from '../../components/buttons/IconButton';
 import { Banner } from '../../components/layout/Banner';
 import { useAppState, useTextContext } from '../../db/hooks';
-import { selectNotices, selectWeightDifferenceKg } from '../../db/selectors';
+import { selectNotices } from '../../db/selectors';
 import { useColors } from '../../theme/colors';
 import { SPACING } from '../../theme/layout';
 import type { Notice } from '../../utils/text/describeNotices';
@@ -54,9 +53,8 @@ export function NoticeOverlay({ maxHeight }: { maxHeight: number }): ReactElemen
   const insets = useSafeAreaInsets();
   const context = useTextContext();
   const hasNotices = useAppState((state) => selectNotices(state, context).length > 0);
-  const hasWeightOffer = useAppState((state) => selectWeightDifferenceKg(state) !== 0);
 
-  if (!hasNotices && !hasWeightOffer) return null;
+  if (!hasNotices) return null;
   return (
     <ScrollView
       persistentScrollbar
@@ -66,8 +64,7 @@ export function NoticeOverlay({ maxHeight }: { maxHeight: number }): ReactElemen
       ]}
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.sm }]}
     >
-      {hasNotices && <NoticeList />}
-      {hasWeightOffer && <WeightChangeOffer />}
+      <NoticeList />
     </ScrollView>
   );
 }

@@ -30,15 +30,19 @@ function SecondaryValues({ wheel }: { wheel: Wheel }): ReactElement {
   );
   const spokenParts = [t(`wheel.${wheel}`), value, range && t('result.range', { range })];
   return (
-    <Text
+    <View
+      accessible
+      role="group"
       aria-label={spokenParts.filter(Boolean).join(', ')}
-      variant="label"
-      color="textSecondary"
       style={styles.wheel}
     >
       <Text variant="labelStrong">{value}</Text>
-      {range !== null && ` · ${range}`}
-    </Text>
+      {range !== null && (
+        <Text variant="label" color="textSecondary">
+          {range}
+        </Text>
+      )}
+    </View>
   );
 }
 
@@ -86,7 +90,13 @@ export function ResultDetails({ onFineTune }: { onFineTune(): void }): ReactElem
 
 const styles = StyleSheet.create({
   values: { flexDirection: 'row', paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
-  wheel: { flex: 1, textAlign: 'center' },
+  wheel: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACING.sm,
+  },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

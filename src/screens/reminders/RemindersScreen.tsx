@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { TimeRow } from './TimeRow';
+import { useIsSmallScreen } from '../../components/base/useIsSmallScreen';
 import { Button } from '../../components/buttons/Button';
 import { ChoiceRow } from '../../components/forms/ChoiceRow';
 import { SwitchRow } from '../../components/forms/SwitchRow';
@@ -18,6 +19,7 @@ export function RemindersScreen(): ReactElement {
   const { t, language } = useTextContext();
   const { actions, services } = useRuntime();
   const navigation = useAppNavigation();
+  const isSmallScreen = useIsSmallScreen();
   const reminder = useAppState((state) => state.reminder);
   const failure = useAppState((state) => state.reminderFailure);
   const hemisphere = useAppState((state) => state.settings.hemisphere);
@@ -66,6 +68,7 @@ export function RemindersScreen(): ReactElement {
               : undefined
           }
           options={ISO_WEEKDAYS}
+          columnCount={isSmallScreen ? 4 : undefined}
           value={reminder.weekday}
           getOptionLabel={(weekday) => formatWeekday(weekday, 'short', language)}
           getSpokenLabel={(weekday) => formatWeekday(weekday, 'long', language)}

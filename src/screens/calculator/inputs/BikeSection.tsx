@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SetupNumberField } from './SetupNumberField';
 import { useSetupChoice, useSetupValue } from './useSetupField';
+import { WeightChangeOffer } from './WeightChangeOffer';
 import { ChoiceRow } from '../../../components/forms/ChoiceRow';
 import { Section } from '../../../components/layout/Section';
 import { useAppState, useTextContext } from '../../../db/hooks';
@@ -39,7 +40,10 @@ export function BikeSection(): ReactElement {
   return (
     <Section title={t('section.bike')}>
       {isPro && <BikeTypeRow />}
-      <SetupNumberField field="totalWeightKg" caption={t('hint.totalWeight')} />
+      <>
+        <SetupNumberField field="totalWeightKg" caption={t('hint.totalWeight')} />
+        <WeightChangeOffer />
+      </>
       <TireWidthField field="frontWidthMm" />
       <TireWidthField field="rearWidthMm" />
       {!isPro && <BikeTypeRow />}
