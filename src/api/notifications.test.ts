@@ -73,6 +73,43 @@ describe('requestPermission', () => {
   });
 });
 
+describe('getScheduled', () => {
+  const HOUR_MS = 60 * 60 * 1000;
+
+  function storeRequest(trigger) {
+    const request = { identifier: 'jan', content: { title: 'Check tires', body: 'Cold' }, trigger };
+    nativeModule.getAllScheduledNotificationsAsync = async () => [request];
+  }
+
+  it('restores the alarm of a stored Android request', async () => {
+    const date = new Date(Date.now() + HOUR_MS);
+    storeRequest({ type: 'date', value: date.getTime() });
+    await notifications.getScheduled();
+    expect(nativeModule.requests).toMatchObject([
+      { identifier: 'jan', content: { title: 'Check tires', body: 'Cold' }, trigger: { date } },
+    ]);
+  });
+
+  it('restores alarms once per launch', async () => {
+    storeRequest({ type: 'date', value: Date.now() + HOUR_MS });
+    await notifications.getScheduled();
+    await notifications.getScheduled();
+    expect(nativeModule.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
+  });
+
+  it('restores no alarm for a past date', async () => {
+    storeRequest({ type: 'date', value: Date.now() - HOUR_MS });
+    await notifications.getScheduled();
+    expect(nativeModule.scheduleNotificationAsync).not.toHaveBeenCalled();
+  });
+
+  it('does not reschedule an iOS request', async () => {
+    storeRequest({ type: 'timeInterval', seconds: 3600 });
+    await notifications.getScheduled();
+    expect(nativeModule.scheduleNotificationAsync).not.toHaveBeenCalled();
+  });
+});
+
 describe('replaceScheduled', () => {
   it('schedules each notification with a date trigger', async () => {
     await notifications.replaceScheduled([JANUARY, JULY], 'Reminders');

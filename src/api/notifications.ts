@@ -2,7 +2,7 @@ import type * as ExpoNotifications from 'expo-notifications';
 import type { Linking } from 'react-native';
 
 import type { Notifications } from './types';
-import type { PlannedNotification } from '../utils/reminders/types';
+import type { NotificationContent, PlannedNotification } from '../utils/reminders/types';
 
 const CHANNEL_ID = 'reminders';
 
@@ -11,10 +11,22 @@ function isGranted({ status }: ExpoNotifications.NotificationPermissionsStatus):
   return status === 'granted';
 }
 
+function getContent(request: ExpoNotifications.NotificationRequest): NotificationContent {
+  const { title, body } = request.content;
+  return { id: request.identifier, title: title ?? '', body: body ?? '' };
+}
+
+/** Android reports a date trigger's Unix time in milliseconds as `value`. Null on iOS. */
+function getAlarmDate({ trigger }: ExpoNotifications.NotificationRequest): Date | null {
+  return trigger && 'value' in trigger ? new Date(Number(trigger.value)) : null;
+}
+
 export function createNotifications(
   expoNotifications: typeof ExpoNotifications,
   linking: Pick<typeof Linking, 'openSettings'>,
 ): Notifications {
+  let hasRestoredAlarms = false;
+
   // Without a handler, a reminder that comes due while the app is open is not shown.
   expoNotifications.setNotificationHandler({
     handleNotification: async () => ({
@@ -45,6 +57,16 @@ export function createNotifications(
     });
   }
 
+  /** A force stop on Android cancels the alarms, but expo-notifications still lists `requests`. */
+  async function restoreAlarms(requests: ExpoNotifications.NotificationRequest[]): Promise<void> {
+    for (const request of requests) {
+      const date = getAlarmDate(request);
+      if (date !== null && date.getTime() > Date.now()) {
+        await scheduleNotification({ ...getContent(request), date });
+      }
+    }
+  }
+
   return {
     async hasPermission() {
       return isGranted(await expoNotifications.getPermissionsAsync());
@@ -59,11 +81,11 @@ export function createNotifications(
     },
     async getScheduled() {
       const requests = await expoNotifications.getAllScheduledNotificationsAsync();
-      return requests.map(({ identifier, content }) => ({
-        id: identifier,
-        title: content.title ?? '',
-        body: content.body ?? '',
-      }));
+      if (!hasRestoredAlarms) {
+        await restoreAlarms(requests);
+        hasRestoredAlarms = true;
+      }
+      return requests.map(getContent);
     },
     async replaceScheduled(notifications, channelName) {
       await expoNotifications.cancelAllScheduledNotificationsAsync();
