@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { FileExchange } from './types';
 
@@ -11,8 +12,12 @@ export const fileExchange: FileExchange = {
     await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
   },
   async pickFile() {
-    // Mail and cloud apps report a .json file under many MIME types, so every type is accepted.
-    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+    const { assets } = await getDocumentAsync({
+      // Mail and cloud apps report a .json file under many MIME types, so every type is accepted.
+      type: '*/*',
+      // Android would copy a file of any size on the main thread. `File` reads its content URI.
+      copyToCacheDirectory: Platform.OS === 'ios',
+    });
     const asset = assets?.[0];
     if (asset === undefined) {
       return null;
