@@ -56,3 +56,10 @@ test('swiping reaches the last of 30 profiles', async ({ page }) => {
     await expect(sheet.getByText('Race bike 30')).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [0], timeout: 60_000 });
 });
+
+test('the switcher opens at an active profile far down the list', async ({ page }) => {
+  await openSwitcher(page, { billing: 'subscribed', parameters: { bikes: '15' } });
+  for (const label of ['New profile', 'Create', 'Bike 16, switch bike'])
+    await tapButton(page, label);
+  await expect((await waitForSheet(page)).getByRole('radio', { checked: true })).toBeInViewport();
+});

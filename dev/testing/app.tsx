@@ -40,7 +40,7 @@ export function restartApp(device, onCommit?: () => void) {
 
 /** Runs `triggerEvent` and lets its effects finish. */
 export async function simulateEvent(triggerEvent: () => void) {
-  await act(async () => triggerEvent());
+  await act(async () => void triggerEvent());
   await advanceTime();
 }
 
@@ -81,7 +81,7 @@ export function getPressures() {
 
 /** Moves a slider one native position at a time. The returned function releases it. */
 export async function dragSlider(label: string, stepCount: number) {
-  const getSlider = () => screen.getByRole('slider', { name: label }).findByType('RNCSlider');
+  const getSlider = () => screen.getByRole('adjustable', { name: label }).findByType('RNCSlider');
   const { value: startPosition, minimumValue, maximumValue } = getSlider().props;
   const createEvent = (offset) => ({
     nativeEvent: { value: Math.min(Math.max(startPosition + offset, minimumValue), maximumValue) },

@@ -9,7 +9,7 @@ export type BillingOutcome =
 
 /** No action rejects, and a store failure never changes the entitlement. */
 export interface BillingActions {
-  /** Resolves with the store's answer, or with null after a failure or timeout. */
+  /** Resolves with the store's response, or with null after a failure or timeout. */
   refreshEntitlement(): Promise<Entitlement | null>;
   purchasePro(): Promise<BillingOutcome>;
   restorePurchases(): Promise<BillingOutcome>;

@@ -4,7 +4,7 @@ export interface Range {
 }
 
 /** Absorbs floating-point error, such as that of converting 73 PSI to bar and back. */
-export const EPSILON = 1e-9;
+const EPSILON = 1e-9;
 
 export function clamp(value: number, { min, max }: Range): number {
   return Math.min(Math.max(value, min), max);

@@ -12,7 +12,7 @@ import {
   stepStoredValue,
 } from '../../utils/profiles/inputScale';
 import type { InputRules } from '../../utils/profiles/validateInput';
-import { describeInputError } from '../../utils/text/describeInputError';
+import { describeInputError, formatInputRange } from '../../utils/text/describeInputError';
 import { formatNumber, formatQuantity, type TextContext } from '../../utils/text/formatNumber';
 import { getUnitSymbol } from '../../utils/units';
 import { Row, type RowProps } from '../layout/Row';
@@ -26,7 +26,8 @@ export interface NumberFieldProps extends RowProps {
   /** Makes the field optional. A step in the empty field sets this metric value. */
   firstStepValue?: number;
   onChange(value: number | null): void;
-  onValidityChange?(isValid: boolean): void;
+  /** Called with the text while it is invalid, and with null otherwise. */
+  onInvalidTextChange?(text: string | null): void;
 }
 
 function getKeyboardType({ format, scale }: InputRules): KeyboardTypeOptions {
@@ -43,13 +44,14 @@ export function NumberField({
   format = 'decimal',
   firstStepValue,
   onChange,
-  onValidityChange,
+  onInvalidTextChange,
   ...row
 }: NumberFieldProps): ReactElement {
   const { t, language } = context;
   const rules = { scale, format, isOptional: firstStepValue !== undefined };
   const { draft, isInvalid, changeText, discardDraft } = useNumberDraft(value, rules, onChange);
-  useEffect(() => onValidityChange?.(!isInvalid), [isInvalid, onValidityChange]);
+  const invalidText = draft && isInvalid ? draft.text : null;
+  useEffect(() => onInvalidTextChange?.(invalidText), [invalidText, onInvalidTextChange]);
 
   const inputValue = value === null ? null : convertToInputValue(value, scale);
   const storedText =
@@ -64,6 +66,8 @@ export function NumberField({
       ? t('field.readAs', { width: formatQuantity(parsedValue, 'mm', language) })
       : undefined;
   const error = draft && describeInputError(draft.validation, rules, context);
+  // The keyboard can cover the error below the row, so the caption names the range too.
+  const validRange = isInvalid ? t('field.range', formatInputRange(scale, language)) : undefined;
 
   function stepValue(direction: 1 | -1): void {
     if (draft) discardDraft();
@@ -72,7 +76,7 @@ export function NumberField({
 
   return (
     <>
-      <Row {...row} caption={echo ?? row.caption}>
+      <Row {...row} caption={echo ?? validRange ?? row.caption}>
         <Stepper label={row.label} value={inputValue} range={scale} onStep={stepValue}>
           <UnitInput
             aria-label={`${row.label}, ${getUnitSymbol(scale.unit)}`}

@@ -40,7 +40,8 @@ export function StepSlider({
   return (
     <View
       accessible
-      role="slider"
+      // role="slider" does not set the iOS adjustable trait.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuetext={valueText}
       accessibilityActions={ACCESSIBILITY_ACTIONS}

@@ -1,11 +1,14 @@
 import { type ReactElement, useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useColors } from '../../theme/colors';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/layout';
 import { MAX_FONT_SCALE, TYPOGRAPHY } from '../../theme/typography';
 import { Text } from '../base/Text';
+
+/** On Android, selectTextOnFocus selects again when the input is resized, which erases typed text. */
+const IS_ANDROID = Platform.OS === 'android';
 
 interface UnitInputProps extends Pick<
   TextInputProps,
@@ -27,6 +30,7 @@ export function UnitInput({ unitSymbol, isInvalid, ...input }: UnitInputProps): 
   const colors = useColors();
   const inputRef = useRef<TextInput>(null);
   const focusInput = useCallback(() => inputRef.current?.focus(), []);
+  const selectAllText = (): void => inputRef.current?.setSelection(0, input.value?.length ?? 0);
   const color = isInvalid ? 'error' : 'text';
   return (
     <>
@@ -36,7 +40,8 @@ export function UnitInput({ unitSymbol, isInvalid, ...input }: UnitInputProps): 
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
-        selectTextOnFocus
+        selectTextOnFocus={!IS_ANDROID}
+        onFocus={IS_ANDROID ? selectAllText : undefined}
         // An iOS number pad has no return key, so React Native adds a toolbar with this label.
         returnKeyType="done"
         inputAccessoryViewButtonLabel={t('common.done')}

@@ -16,7 +16,7 @@ import { Header } from './Header';
 import { useColors } from '../../theme/colors';
 import { RADIUS, SPACING } from '../../theme/layout';
 
-/** `afterClose` runs once the sheet is gone: iOS cannot present a screen over a closing modal. */
+/** `afterClose` runs once, after the sheet has been unmounted. */
 type CloseSheet = (afterClose?: () => void) => void;
 
 const CloseSheetContext = createContext<CloseSheet | null>(null);

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CalculatorHeader } from './CalculatorHeader';
 import { SetupInputs } from './inputs/SetupInputs';
-import { NoticeOverlay } from './NoticeOverlay';
+import { NoticeOverlay, WarningLine } from './NoticeOverlay';
 import { ResultDetails } from './ResultDetails';
 import { ResultValues } from './ResultValues';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
@@ -41,6 +41,7 @@ export const CalculatorContent = memo(function CalculatorContent({
         <CalculatorHeader onOpenSwitcher={() => onOpenSheet('profileSwitcher')} />
         <View style={styles.result}>
           <ResultValues isCollapsed={isSmallScreen || isKeyboardVisible} details={details} />
+          {isKeyboardVisible && <WarningLine />}
         </View>
         <FormScrollView bottomInset={maxNoticeHeight}>
           {isSmallScreen && <DarkPanel style={styles.details}>{details}</DarkPanel>}
@@ -54,6 +55,11 @@ export const CalculatorContent = memo(function CalculatorContent({
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  result: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
+  result: {
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xs,
+  },
   details: { marginTop: -SPACING.sm, paddingTop: SPACING.xs, borderRadius: RADIUS.card },
 });

@@ -66,14 +66,27 @@ test('a 28 mm tire on a 25 mm rim gets the widths that fit', async () => {
   ).toBeOnTheScreen();
 });
 
-test('the card collapses to both pressures while the keyboard is open', async () => {
-  await launchApp();
-  await simulateEvent(() =>
-    DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500, height: 344 } }),
-  );
+describe('while the keyboard is open', () => {
+  async function openKeyboard() {
+    await launchApp();
+    await simulateEvent(() =>
+      DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500, height: 344 } }),
+    );
+  }
 
-  expect(screen.queryByText('86 PSI')).toBeNull();
-  expect(getPressures()).toEqual(['4.0 bar', '5.9 bar']);
+  test('the card collapses to both pressures', async () => {
+    await openKeyboard();
+    expect(screen.queryByText('86 PSI')).toBeNull();
+    expect(getPressures()).toEqual(['4.0 bar', '5.9 bar']);
+  });
+
+  test('a warning is repeated under the pressures', async () => {
+    await openKeyboard();
+    await typeText('Total weight', '110');
+    expect(
+      screen.getAllByText('Rear held at the safety maximum', { includeHiddenElements: true }),
+    ).toHaveLength(2);
+  });
 });
 
 test('a changed result is announced once, with its warning', async () => {

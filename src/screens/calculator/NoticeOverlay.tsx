@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '../../components/base/Text';
+import { useIsSmallScreen } from '../../components/base/useIsSmallScreen';
 import { IconButton } from '../../components/buttons/IconButton';
 import { Banner } from '../../components/layout/Banner';
 import { useAppState, useTextContext } from '../../db/hooks';
@@ -14,9 +15,14 @@ import { useColors } from '../../theme/colors';
 import { SPACING } from '../../theme/layout';
 import type { Notice } from '../../utils/text/describeNotices';
 
-const NoticeItem = memo(function NoticeItem({ title, message }: Notice): ReactElement {
+const NoticeItem = memo(function NoticeItem({
+  title,
+  message,
+  isExpandedByDefault,
+}: Notice & { isExpandedByDefault: boolean }): ReactElement {
   const { t } = useTranslation();
-  const [isExpanded, setIsExpanded] = useState(true);
+  const [expandedOverride, setExpandedOverride] = useState<boolean | null>(null);
+  const isExpanded = expandedOverride ?? isExpandedByDefault;
   if (title === undefined) {
     return (
       <Text variant="caption" color="textSecondary" style={styles.note}>
@@ -34,7 +40,7 @@ const NoticeItem = memo(function NoticeItem({ title, message }: Notice): ReactEl
           icon={isExpanded ? ChevronDown : ChevronUp}
           color="warningText"
           label={t(isExpanded ? 'notice.collapse' : 'notice.expand')}
-          onPress={() => setIsExpanded(!isExpanded)}
+          onPress={() => setExpandedOverride(!isExpanded)}
         />
       }
     />
@@ -44,7 +50,34 @@ const NoticeItem = memo(function NoticeItem({ title, message }: Notice): ReactEl
 function NoticeList(): ReactElement[] {
   const context = useTextContext();
   const notices = useAppState((state) => selectNotices(state, context));
-  return notices.map((notice) => <NoticeItem key={notice.title ?? notice.message} {...notice} />);
+  const warningCount = notices.filter(({ title }) => title !== undefined).length;
+  // More warnings than fit start collapsed, so that every title is visible.
+  const maxExpandedCount = useIsSmallScreen() ? 1 : 2;
+  return notices.map((notice) => (
+    <NoticeItem
+      key={notice.title ?? notice.message}
+      {...notice}
+      isExpandedByDefault={warningCount <= maxExpandedCount}
+    />
+  ));
+}
+
+/** Names the first warning while the keyboard covers the overlay. Its height never changes. */
+export function WarningLine(): ReactElement {
+  const context = useTextContext();
+  const title = useAppState((state) => selectNotices(state, context)[0]?.title);
+  return (
+    <Text
+      aria-hidden
+      variant="labelStrong"
+      color="warningText"
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      style={styles.note}
+    >
+      {title ?? ' '}
+    </Text>
+  );
 }
 
 /** Overlays the bottom of the screen, so that a notice never moves the control being edited. */

@@ -37,7 +37,7 @@ test('reaching an end gives one haptic impact', async () => {
 test('a screen reader’s increment saves one step', async () => {
   const device = await openFineTune();
   await performAccessibilityAction(
-    screen.getByRole('slider', { name: 'Rear offset' }),
+    screen.getByRole('adjustable', { name: 'Rear offset' }),
     'increment',
   );
   expect(device.readStoredData('profiles')[0].fineTuneRearBar).toBe(0.05);
@@ -55,7 +55,7 @@ test('reset clears both offsets', async () => {
 test.each([
   ['minimum', { fineTuneFrontBar: -0.2 }],
   ['maximum', { ...RACE_BIKE, fineTuneRearBar: 0.2 }],
-])('the sheet says when the %s absorbs an offset', async (limitName, bike) => {
+])('the sheet says when the %s clamps an offset', async (limitName, bike) => {
   await openFineTune(bike);
   expect(screen.getByText(`The ${limitName} pressure limits this offset.`)).toBeOnTheScreen();
 });

@@ -54,7 +54,10 @@ export function Navigator(): ReactElement {
             <Stack.Screen name="Explanation" component={ExplanationScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Reminders" component={RemindersScreen} />
-            <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
+            {/* Not native modals: iOS cannot present one while a sheet is being dismissed. */}
+            <Stack.Group
+              screenOptions={{ animation: isMotionReduced ? 'fade' : 'slide_from_bottom' }}
+            >
               <Stack.Screen name="Paywall" component={PaywallScreen} />
               <Stack.Screen name="Legal" component={LegalScreen} />
             </Stack.Group>

@@ -3,10 +3,12 @@ import { screen } from '@testing-library/react-native';
 
 import {
   blurField,
+  getField,
   getPressures,
   launchApp,
   pressButton,
   restartApp,
+  selectOption,
   typeText,
 } from '../../../dev/testing/app';
 
@@ -23,6 +25,15 @@ test('invalid text blocks completion', async () => {
   await blurField('Total weight');
 
   expect(screen.getByRole('button', { name: 'Show my pressure' })).toBeDisabled();
+});
+
+test('a weight typed before its unit is selected is kept', async () => {
+  await launchApp({ bikes: [] });
+  await typeText('Total weight', '210');
+  await selectOption('lb');
+  await pressButton('Show my pressure');
+
+  expect(getField('Total weight')).toHaveDisplayValue('210');
 });
 
 test('the first profile survives a restart', async () => {

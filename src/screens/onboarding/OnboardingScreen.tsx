@@ -15,6 +15,7 @@ import { useRuntime, useTextContext } from '../../db/hooks';
 import { SPACING } from '../../theme/layout';
 import { getInputScale } from '../../utils/profiles/inputScale';
 import { DEFAULT_SETUP } from '../../utils/profiles/setup';
+import { validateInput } from '../../utils/profiles/validateInput';
 import { UnitRow } from '../settings/UnitRow';
 
 const ILLUSTRATION_READING = {
@@ -28,12 +29,24 @@ const ILLUSTRATION_READING = {
 export function OnboardingScreen(): ReactElement {
   const context = useTextContext();
   const { t } = context;
-  const { actions } = useRuntime();
+  const { actions, store } = useRuntime();
   const isSmallScreen = useIsSmallScreen();
   const [totalWeightKg, setTotalWeightKg] = useState(DEFAULT_SETUP.totalWeightKg);
   const [widthMm, setWidthMm] = useState(DEFAULT_SETUP.frontWidthMm);
-  const [isWeightValid, setIsWeightValid] = useState(true);
-  const [isWidthValid, setIsWidthValid] = useState(true);
+  const [invalidWeightText, setInvalidWeightText] = useState<string | null>(null);
+  const [invalidWidthText, setInvalidWidthText] = useState<string | null>(null);
+
+  /** A rider who types 210 and then selects lb means 210 lb. */
+  function revalidateWeight(): void {
+    if (invalidWeightText === null) return;
+    const scale = getInputScale('totalWeightKg', DEFAULT_SETUP, store.getState().settings);
+    const validation = validateInput(invalidWeightText, {
+      scale,
+      format: 'decimal',
+      isOptional: false,
+    });
+    if (validation.status === 'valid') setTotalWeightKg(validation.storedValue);
+  }
 
   function completeOnboarding(): void {
     const setup = { ...DEFAULT_SETUP, totalWeightKg, frontWidthMm: widthMm, rearWidthMm: widthMm };
@@ -46,7 +59,7 @@ export function OnboardingScreen(): ReactElement {
       footer={
         <Button
           label={t('onboarding.start')}
-          isDisabled={!isWeightValid || !isWidthValid}
+          isDisabled={invalidWeightText !== null || invalidWidthText !== null}
           onPress={completeOnboarding}
         />
       }
@@ -68,7 +81,7 @@ export function OnboardingScreen(): ReactElement {
       </DarkPanel>
       <Section title={t('settings.units')}>
         <UnitRow setting="pressureUnit" />
-        <UnitRow setting="weightUnit" />
+        <UnitRow setting="weightUnit" onChanged={revalidateWeight} />
       </Section>
       <Section title={t('onboarding.section')}>
         <NumberField
@@ -78,7 +91,7 @@ export function OnboardingScreen(): ReactElement {
           scale={getInputScale('totalWeightKg', DEFAULT_SETUP, context)}
           context={context}
           onChange={(value) => setTotalWeightKg(value ?? totalWeightKg)}
-          onValidityChange={setIsWeightValid}
+          onInvalidTextChange={setInvalidWeightText}
         />
         <NumberField
           label={t('onboarding.tireWidth')}
@@ -89,7 +102,7 @@ export function OnboardingScreen(): ReactElement {
           scale={getInputScale('frontWidthMm', DEFAULT_SETUP, context)}
           context={context}
           onChange={(value) => setWidthMm(value ?? widthMm)}
-          onValidityChange={setIsWidthValid}
+          onInvalidTextChange={setInvalidWidthText}
         />
       </Section>
     </Screen>

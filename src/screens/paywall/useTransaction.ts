@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
 import type { BillingOutcome } from '../../db/billingActions';
-import { useRuntime } from '../../db/hooks';
+import { useAppState, useRuntime } from '../../db/hooks';
+import { selectIsPro } from '../../db/selectors';
 
 type TransactionKind = 'purchasePro' | 'restorePurchases' | 'manageSubscription';
 
@@ -13,6 +14,7 @@ interface Transaction {
 
 export function useTransaction(): Transaction {
   const { actions } = useRuntime();
+  const isPro = useAppState(selectIsPro);
   const [runningKind, setRunningKind] = useState<TransactionKind | null>(null);
   const [outcome, setOutcome] = useState<BillingOutcome | null>(null);
 
@@ -23,5 +25,7 @@ export function useTransaction(): Transaction {
     setRunningKind(null);
   }
 
-  return { runningKind, outcome, startTransaction };
+  // The entitlement can change after a transaction, for example on another screen.
+  const isOutdated = isPro ? outcome === 'nothingToRestore' : outcome === 'success';
+  return { runningKind, outcome: isOutdated ? null : outcome, startTransaction };
 }

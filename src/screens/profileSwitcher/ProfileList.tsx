@@ -1,5 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   type NativeScrollEvent,
@@ -16,6 +16,7 @@ import { useProGate } from './useProGate';
 import { Text } from '../../components/base/Text';
 import { Button } from '../../components/buttons/Button';
 import { useAppState, useRuntime } from '../../db/hooks';
+import { selectActiveProfile } from '../../db/selectors';
 import { SPACING } from '../../theme/layout';
 import { MAX_PROFILE_COUNT } from '../../utils/profiles/profileList';
 import type { Profile } from '../../utils/profiles/types';
@@ -24,22 +25,41 @@ import type { Profile } from '../../utils/profiles/types';
 const PAGE_SIZE = 10;
 
 interface ProfileListProps {
+  /** The profile to scroll to. It defaults to the active one. */
+  initialProfileId?: string;
   onOpenMenu(profileId: string): void;
   onCreate(): void;
 }
 
-export function ProfileList({ onOpenMenu, onCreate }: ProfileListProps): ReactElement {
+export function ProfileList({
+  initialProfileId,
+  onOpenMenu,
+  onCreate,
+}: ProfileListProps): ReactElement {
   const { t } = useTranslation();
   const { actions, services } = useRuntime();
   const { isPro, runWithPro } = useProGate();
   const profiles = useAppState((state) => state.profiles);
   const scrollRef = useAnimatedRef<NativeScrollView>();
-  const [rowCount, setRowCount] = useState(PAGE_SIZE);
+  const activeId = useAppState((state) => selectActiveProfile(state).id);
+  const initialIndex = profiles.findIndex(({ id }) => id === (initialProfileId ?? activeId));
+  const [rowCount, setRowCount] = useState(Math.max(PAGE_SIZE, initialIndex + 1));
+  const hasScrolledRef = useRef(false);
   const isFull = profiles.length >= MAX_PROFILE_COUNT;
   const renderRow = useCallback(
     ({ item }: { item: Profile }) => <ProfileRow profile={item} onOpenMenu={onOpenMenu} />,
     [onOpenMenu],
   );
+
+  function scrollToInitialRow(contentHeight: number): void {
+    if (hasScrolledRef.current || contentHeight === 0) return;
+    hasScrolledRef.current = true;
+    const meanRowHeight = contentHeight / Math.min(rowCount, profiles.length);
+    scrollRef.current?.scrollTo({
+      y: Math.max(0, initialIndex - 1) * meanRowHeight,
+      animated: false,
+    });
+  }
 
   function extendListNearEnd({
     contentOffset,
@@ -56,6 +76,7 @@ export function ProfileList({ onOpenMenu, onCreate }: ProfileListProps): ReactEl
         ref={scrollRef}
         style={styles.viewport}
         contentContainerStyle={styles.list}
+        onContentSizeChange={(_width, height) => scrollToInitialRow(height)}
         onScroll={({ nativeEvent }) => extendListNearEnd(nativeEvent)}
       >
         <Sortable.Grid

@@ -7,32 +7,38 @@ import { ProfileMenu } from './ProfileMenu';
 import { Sheet } from '../../components/layout/Sheet';
 import { useAppState, useRuntime } from '../../db/hooks';
 
-type Page =
-  | { name: 'list' | 'create'; profileId?: undefined }
-  | { name: 'menu' | 'rename'; profileId: string };
+interface Page {
+  name: 'list' | 'create' | 'menu' | 'rename';
+  /** The profile whose menu was opened last. */
+  profileId?: string;
+}
 
 export function ProfileSwitcherSheet({ onClosed }: { onClosed(): void }): ReactElement {
   const { t } = useTranslation();
   const { actions } = useRuntime();
   const [page, setPage] = useState<Page>({ name: 'list' });
   const profile = useAppState((state) => state.profiles.find(({ id }) => id === page.profileId));
-  const showList = (): void => setPage({ name: 'list' });
+  const showList = (): void => setPage({ ...page, name: 'list' });
   const showMenu = useCallback((profileId: string) => setPage({ name: 'menu', profileId }), []);
 
   return (
     <Sheet
-      title={profile?.name ?? t(page.name === 'create' ? 'profiles.new' : 'profiles.title')}
+      title={page.name === 'list' ? t('profiles.title') : (profile?.name ?? t('profiles.new'))}
       onBack={page.name === 'list' ? undefined : showList}
       onClosed={onClosed}
     >
       {page.name === 'list' && (
-        <ProfileList onOpenMenu={showMenu} onCreate={() => setPage({ name: 'create' })} />
+        <ProfileList
+          initialProfileId={profile?.id}
+          onOpenMenu={showMenu}
+          onCreate={() => setPage({ name: 'create' })}
+        />
       )}
       {page.name === 'create' && <NewProfileForm />}
       {page.name === 'menu' && profile && (
         <ProfileMenu
           profile={profile}
-          onRename={() => setPage({ name: 'rename', profileId: profile.id })}
+          onRename={() => setPage({ ...page, name: 'rename' })}
           onDone={showList}
         />
       )}

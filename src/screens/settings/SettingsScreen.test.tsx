@@ -53,6 +53,13 @@ test('a restore reports its outcome', async () => {
   expect(screen.getByText(/no active subscription/)).toBeOnTheScreen();
 });
 
+test('a later purchase removes the outcome of an empty restore', async () => {
+  await openSettings();
+  for (const label of ['Restore purchases', 'Get Pumpwise Pro', 'Start free trial', 'Done'])
+    await pressButton(label);
+  expect(screen.queryByText(/no active subscription/)).toBeNull();
+});
+
 test('Manage subscription opens the store', async () => {
   const device = await openSettings({ billing: 'subscribed' });
   const openManagement = jest.spyOn(device.billing, 'openSubscriptionManagement');

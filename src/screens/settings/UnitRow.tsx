@@ -13,7 +13,13 @@ const UNIT_OPTIONS = {
   tempUnit: TEMPERATURE_UNITS,
 };
 
-export function UnitRow({ setting }: { setting: keyof typeof UNIT_OPTIONS }): ReactElement {
+interface UnitRowProps {
+  setting: keyof typeof UNIT_OPTIONS;
+  /** Called after the store has the new unit. */
+  onChanged?(): void;
+}
+
+export function UnitRow({ setting, onChanged }: UnitRowProps): ReactElement {
   const { t } = useTranslation();
   const { actions } = useRuntime();
   const unit = useAppState((state) => state.settings[setting]);
@@ -25,7 +31,10 @@ export function UnitRow({ setting }: { setting: keyof typeof UNIT_OPTIONS }): Re
         options={UNIT_OPTIONS[setting]}
         value={unit}
         getOptionLabel={getUnitSymbol}
-        onChange={(value) => actions.updateSettings({ [setting]: value })}
+        onChange={(value) => {
+          actions.updateSettings({ [setting]: value });
+          onChanged?.();
+        }}
       />
     </Row>
   );

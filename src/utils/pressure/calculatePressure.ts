@@ -28,7 +28,7 @@ function listMultipliers(setup: BikeSetup, wheel: Wheel): [MultiplierId, number]
   return multipliers;
 }
 
-/** Calculates the ride pressure that load and conditions call for, before any limit. */
+/** Calculates the ride pressure that load and conditions require, before any limit. */
 function calculateTarget(setup: BikeSetup, wheel: Wheel): { targetBar: number; steps: Step[] } {
   const { loadShare, referenceRimMm } = coefficients.bikeTypes[setup.bikeType];
   const { totalWeightKg, rimInnerWidthMm: rimMm } = setup;
@@ -113,7 +113,8 @@ function calculateWheel(setup: BikeSetup, wheel: Wheel): WheelResult {
     maxPumpBar,
     rangeLowBar: clamp(pumpBar * (1 - coefficients.rangeFraction), allowedRange),
     rangeHighBar: clamp(pumpBar * (1 + coefficients.rangeFraction), allowedRange),
-    unclampedBar: Math.max(targetBar, convertToPumpPressure(targetBar, setup)),
+    targetBar,
+    minimumBar,
     upperLimit: limit,
     warnings,
     steps,

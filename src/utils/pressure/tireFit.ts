@@ -6,7 +6,7 @@ import type { WheelResult } from './types';
 import { TIRE_WIDTH_RANGES_MM } from '../profiles/fieldRanges';
 import { type BikeSetup, type Wheel, WHEEL_FIELDS } from '../profiles/types';
 
-export function isHeldAtUpperLimit(result: WheelResult): boolean {
+export function isClampedToUpperLimit(result: WheelResult): boolean {
   return result.warnings.includes(result.upperLimit.kind);
 }
 
@@ -23,16 +23,16 @@ export function getFittingTireRange(setup: BikeSetup): Range | null {
 }
 
 /**
- * Returns the next wider common size that fits the rim and needs no upper limit, or null.
+ * Returns the next wider common size that fits `rimWidthMm` and needs no upper limit, or null.
  * `printedMaxBar` still applies to each candidate, because it may be the rim's limit.
  */
-export function findWiderTireMm(setup: BikeSetup, wheel: Wheel): number | null {
+export function findWiderTireMm(setup: BikeSetup, wheel: Wheel, rimWidthMm: number): number | null {
   const widerTireMm = coefficients.commonWidthsMm.find(
     (widthMm) =>
       widthMm > setup[WHEEL_FIELDS[wheel].width] &&
       isInRange(widthMm, TIRE_WIDTH_RANGES_MM[setup.bikeType]) &&
-      fitsRim(widthMm, setup.rimInnerWidthMm) &&
-      !isHeldAtUpperLimit(calculatePressureAtWidth(setup, widthMm)[wheel]),
+      fitsRim(widthMm, rimWidthMm) &&
+      !isClampedToUpperLimit(calculatePressureAtWidth(setup, widthMm)[wheel]),
   );
   return widerTireMm ?? null;
 }

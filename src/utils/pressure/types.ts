@@ -33,8 +33,9 @@ export interface WheelResult {
   maxPumpBar: number;
   rangeLowBar: number;
   rangeHighBar: number;
-  /** The pressure before any limit, at the warmer of the two temperatures. */
-  unclampedBar: number;
+  /** The ride pressure before any limit. */
+  targetBar: number;
+  minimumBar: number;
   upperLimit: UpperLimit;
   warnings: Warning[];
   /** Both wheels have the same step ids in the same order. */

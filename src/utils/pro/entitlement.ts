@@ -1,23 +1,23 @@
 import type { CachedEntitlement, Entitlement } from './types';
 
-/** Google reports no expiry date, so its answer is valid for this long after `checkedAt`. */
+/** Google reports no expiry date, so its response is valid for this long after `checkedAt`. */
 const UNDATED_VALIDITY_MS = 30 * 24 * 60 * 60 * 1000;
 
 export function createCachedEntitlement(entitlement: Entitlement, now: Date): CachedEntitlement {
   // In a grace period the store can grant Pro together with an expiry date in the past.
   const hasPastExpiry =
     entitlement.expiresAt !== null && Date.parse(entitlement.expiresAt) <= now.getTime();
-  const expiresAt = entitlement.isPro && hasPastExpiry ? null : entitlement.expiresAt;
+  const expiresAt = entitlement.willAutoRenew && hasPastExpiry ? null : entitlement.expiresAt;
   return { ...entitlement, expiresAt, checkedAt: now.toISOString() };
 }
 
-/** Returns the Unix time in milliseconds until which `cache` holds without a new store check. */
+/** Returns the Unix time in milliseconds until which `cache` is valid without a new store check. */
 export function getCacheExpiryTime({ expiresAt, checkedAt }: CachedEntitlement): number {
   return expiresAt === null ? Date.parse(checkedAt) + UNDATED_VALIDITY_MS : Date.parse(expiresAt);
 }
 
 /**
- * A subscription renews while the app is closed, so an expired `cache` with `willAutoRenew` holds
+ * A subscription renews while the app is closed, so an expired `cache` with `willAutoRenew` is valid
  * until a store check fails after the expiry. Both times are Unix times in milliseconds.
  */
 export function isProActive(

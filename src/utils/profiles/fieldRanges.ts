@@ -1,8 +1,8 @@
 import { isInRange, type Range } from '../numbers';
 import type { BikeSetup, BikeType } from './types';
 
-export const WEIGHT_RANGE_KG: Range = { min: 40, max: 150 };
-export const FINE_TUNE_RANGE_BAR: Range = { min: -0.5, max: 0.5 };
+const WEIGHT_RANGE_KG: Range = { min: 40, max: 150 };
+const FINE_TUNE_RANGE_BAR: Range = { min: -0.5, max: 0.5 };
 const RIM_WIDTH_RANGE_MM: Range = { min: 13, max: 100 };
 const TEMPERATURE_RANGE_C: Range = { min: -20, max: 45 };
 

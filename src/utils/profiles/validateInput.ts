@@ -23,6 +23,8 @@ export function validateInput(
   { scale, format, isOptional }: InputRules,
 ): InputValidation {
   if (text.trim() === '') {
+    // In a field that counts from zero, such as luggage, empty text means none.
+    if (scale.min === 0) return { status: 'valid', parsedValue: 0, storedValue: 0 };
     return isOptional
       ? { status: 'empty', parsedValue: null, storedValue: null }
       : { status: 'missing', parsedValue: null };

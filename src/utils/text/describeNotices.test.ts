@@ -45,7 +45,7 @@ test('the required pressure reads higher than the limit even when it barely exce
   );
 });
 
-test('a limit below the minimum is not blamed on the load', () => {
+test('a limit below the minimum is not attributed to the load', () => {
   const text = getNoticeText({ totalWeightKg: 40, printedMaxBar: 3.5 });
   expect(text).toContain('The limit of 3.5 bar is below this bike type’s usual minimum');
   expect(text).not.toMatch(/calls for|raised/);
@@ -66,4 +66,15 @@ test.each([{ totalWeightKg: 60 }, { tireSystem: 'tubular' }])(
 
 test('there is no rim warning for a rim width that the rider cannot set', () => {
   expect(getNoticeText(FAT_BIKE, { isPro: false })).not.toContain('do not match');
+});
+
+test('a limit that only the temperature correction exceeds is attributed to the cold', () => {
+  expect(getNoticeText({ totalWeightKg: 100, pumpTempC: 20, rideTempC: 0 })).toContain(
+    'To offset the cold you would pump 8.5 bar, but the limit is 8.3 bar.',
+  );
+});
+
+test('after a lapse, the suggested tire must still fit the stored rim', () => {
+  const bike = { totalWeightKg: 112, frontWidthMm: 23, rearWidthMm: 23, rimInnerWidthMm: 15 };
+  expect(getNoticeText(bike, { isPro: false })).toContain('No wider size solves it on this rim.');
 });

@@ -1,27 +1,15 @@
 import type { Range } from '../numbers';
-import { isSizedInInches } from './describeRecommendation';
-import {
-  appendUnit,
-  formatFixed,
-  formatInches,
-  formatQuantity,
-  joinWheelTexts,
-  type TextContext,
-} from './formatNumber';
-import { formatPressure } from './formatPressure';
+import { describeLimitCauses } from './describeLimitCauses';
+import { appendUnit, formatQuantity, type TextContext } from './formatNumber';
+import { formatLimits, formatPressure } from './formatPressure';
 import { calculatePressure } from '../pressure/calculatePressure';
 import coefficients from '../pressure/coefficients.json';
 import { getFittingRimRange, getHooklessCapBar } from '../pressure/limits';
 import { getDisplayPrecision, roundPressure } from '../pressure/roundPressure';
-import {
-  findWiderTireMm,
-  fitsRim,
-  getFittingTireRange,
-  isHeldAtUpperLimit,
-} from '../pressure/tireFit';
+import { fitsRim, getFittingTireRange, isClampedToUpperLimit } from '../pressure/tireFit';
 import type { UpperLimitKind } from '../pressure/types';
 import type { Recommendation } from '../pro/recommendation';
-import { type BikeSetup, type Wheel, WHEEL_FIELDS, WHEELS } from '../profiles/types';
+import { type Wheel, WHEEL_FIELDS, WHEELS } from '../profiles/types';
 
 export interface Notice {
   /** A warning has a title; a quiet note has none. */
@@ -34,71 +22,18 @@ function getWheelsKey(wheels: Wheel[]): Wheel | 'both' {
   return wheels.includes('front') ? 'front' : 'rear';
 }
 
-function formatLimits(limitsBar: number[], setup: BikeSetup, context: TextContext): string {
-  const texts = limitsBar.map((bar) => formatPressure(bar, bar, setup.bikeType, context));
-  return appendUnit(joinWheelTexts(texts), context.pressureUnit);
-}
-
-/** The text is at least one step above the limit's, so that it never reads "5.0, but only 5.0". */
-function formatUnclampedPressures(
-  { profile, result }: Recommendation,
-  wheels: Wheel[],
-  context: TextContext,
-): string {
-  const precision = getDisplayPrecision(context.pressureUnit, profile.bikeType);
-  const texts = wheels.map((wheel) => {
-    const { unclampedBar, upperLimit } = result[wheel];
-    const value = Math.max(
-      roundPressure(unclampedBar, Infinity, precision),
-      roundPressure(upperLimit.bar, upperLimit.bar, precision) + precision.step,
-    );
-    return formatFixed(value, precision.fractionDigits, context.language);
-  });
-  return appendUnit(joinWheelTexts(texts), context.pressureUnit);
-}
-
-function describeRemedy(setup: BikeSetup, wheels: Wheel[], { t, language }: TextContext): string {
-  const sizes = wheels.flatMap((wheel) => {
-    const widthMm = findWiderTireMm(setup, wheel);
-    if (widthMm === null) return [];
-    const inches = isSizedInInches(setup.bikeType) ? ` (${formatInches(widthMm, language)})` : '';
-    return [t(`notice.size.${wheel}`, { size: formatQuantity(widthMm, 'mm', language) + inches })];
-  });
-  if (sizes.length === 0) return t('notice.noWiderTire');
-  const suggestion = t('notice.widerTire', { sizes: sizes.join(', ') });
-  return sizes.length < wheels.length ? `${suggestion} ${t('notice.otherWheel')}` : suggestion;
-}
-
 function describeUpperLimit(
   kind: UpperLimitKind,
   recommendation: Recommendation,
   context: TextContext,
 ): Notice | null {
-  const { profile, result } = recommendation;
   const { t } = context;
-  const wheels = WHEELS.filter((wheel) => result[wheel].warnings.includes(kind));
+  const wheels = WHEELS.filter((wheel) => recommendation.result[wheel].warnings.includes(kind));
   if (wheels.length === 0) return null;
-
-  const title = t(`notice.${kind}`, { wheels: t(`wheel.${getWheelsKey(wheels)}`) });
-  const formatWheelLimits = (limitedWheels: Wheel[]): string =>
-    formatLimits(
-      limitedWheels.map((wheel) => result[wheel].upperLimit.bar),
-      profile,
-      context,
-    );
-
-  // A limit can also undercut the bike type's minimum. The load is then not the cause.
-  const overloadedWheels = wheels.filter(
-    (wheel) => result[wheel].unclampedBar > result[wheel].upperLimit.bar,
-  );
-  if (overloadedWheels.length === 0) {
-    return { title, message: t('notice.limitBelowMinimum', { limit: formatWheelLimits(wheels) }) };
-  }
-  const cause = t('notice.overloaded', {
-    required: formatUnclampedPressures(recommendation, overloadedWheels, context),
-    limit: formatWheelLimits(overloadedWheels),
-  });
-  return { title, message: `${cause} ${describeRemedy(profile, overloadedWheels, context)}` };
+  return {
+    title: t(`notice.${kind}`, { wheels: t(`wheel.${getWheelsKey(wheels)}`) }),
+    message: describeLimitCauses(recommendation, wheels, context),
+  };
 }
 
 function describePinchRisk(
@@ -154,7 +89,7 @@ function describeRimFit(
 
 function describeMinimum({ result }: Recommendation, { t }: TextContext): Notice | null {
   const wheels = WHEELS.filter(
-    (wheel) => result[wheel].warnings.includes('clampMin') && !isHeldAtUpperLimit(result[wheel]),
+    (wheel) => result[wheel].warnings.includes('clampMin') && !isClampedToUpperLimit(result[wheel]),
   );
   if (wheels.length === 0) return null;
   return { message: t('notice.clampMin', { wheels: t(`wheel.${getWheelsKey(wheels)}`) }) };
@@ -196,7 +131,7 @@ export function describeNotices(recommendation: Recommendation, context: TextCon
   ].filter((notice) => notice !== null);
 }
 
-/** Names the limit that absorbs all or part of the wheel's fine-tune offset, or returns null. */
+/** Names the limit that clamps all or part of the wheel's fine-tune offset, or returns null. */
 export function describeFineTuneLimit(
   { profile, result }: Recommendation,
   wheel: Wheel,
@@ -205,8 +140,8 @@ export function describeFineTuneLimit(
   const field = WHEEL_FIELDS[wheel].fineTune;
   if (profile[field] === 0) return null;
   const results = [result[wheel], calculatePressure({ ...profile, [field]: 0 })[wheel]];
-  if (results.some(isHeldAtUpperLimit)) return t('fineTune.absorbedByUpperLimit');
+  if (results.some(isClampedToUpperLimit)) return t('fineTune.clampedToUpperLimit');
   return results.some(({ warnings }) => warnings.includes('clampMin'))
-    ? t('fineTune.absorbedByMinimum')
+    ? t('fineTune.clampedToMinimum')
     : null;
 }

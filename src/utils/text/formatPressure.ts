@@ -1,7 +1,7 @@
-import { appendUnit, formatFixed, type TextContext } from './formatNumber';
+import { appendUnit, formatFixed, joinWheelTexts, type TextContext } from './formatNumber';
 import { getDisplayPrecision, roundPressure } from '../pressure/roundPressure';
 import type { Recommendation } from '../pro/recommendation';
-import { type BikeType, type Wheel, WHEELS } from '../profiles/types';
+import { type BikeSetup, type BikeType, type Wheel, WHEELS } from '../profiles/types';
 
 type PressureFormat = Pick<TextContext, 'language' | 'pressureUnit'>;
 
@@ -48,4 +48,14 @@ export function formatPressureRange(
 /** Example: `4.0 / 5.9`. */
 export function formatPumpValues(recommendation: Recommendation, format: PressureFormat): string {
   return WHEELS.map((wheel) => formatPumpValue(recommendation, wheel, format)).join(' / ');
+}
+
+/** Formats one upper limit per wheel, each rounded down. */
+export function formatLimits(
+  limitsBar: number[],
+  { bikeType }: BikeSetup,
+  format: PressureFormat,
+): string {
+  const texts = limitsBar.map((bar) => formatPressure(bar, bar, bikeType, format));
+  return appendUnit(joinWheelTexts(texts), format.pressureUnit);
 }

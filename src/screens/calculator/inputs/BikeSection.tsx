@@ -7,7 +7,8 @@ import { WeightChangeOffer } from './WeightChangeOffer';
 import { ChoiceRow } from '../../../components/forms/ChoiceRow';
 import { Section } from '../../../components/layout/Section';
 import { useAppState, useTextContext } from '../../../db/hooks';
-import { selectIsPro } from '../../../db/selectors';
+import { selectActiveProfile, selectIsPro } from '../../../db/selectors';
+import { getLuggageKg } from '../../../utils/profiles/setup';
 import { BIKE_TYPES } from '../../../utils/profiles/types';
 import { isSizedInInches } from '../../../utils/text/describeRecommendation';
 import { formatInches } from '../../../utils/text/formatNumber';
@@ -36,12 +37,17 @@ function TireWidthField({ field }: { field: 'frontWidthMm' | 'rearWidthMm' }): R
 
 export function BikeSection(): ReactElement {
   const { t } = useTranslation();
+  const hasLuggage = useAppState((state) => getLuggageKg(selectActiveProfile(state)) > 0);
   const isPro = useAppState(selectIsPro);
   return (
     <Section title={t('section.bike')}>
       {isPro && <BikeTypeRow />}
       <>
-        <SetupNumberField field="totalWeightKg" caption={t('hint.totalWeight')} />
+        <SetupNumberField
+          field="totalWeightKg"
+          caption={t('hint.totalWeight')}
+          hint={hasLuggage ? t('hint.weightWithLuggage') : undefined}
+        />
         <WeightChangeOffer />
       </>
       <TireWidthField field="frontWidthMm" />

@@ -164,6 +164,13 @@ describe('luggage', () => {
     expect(screen.getByRole('alert', { name: expectedError })).toBeOnTheScreen();
   });
 
+  test('empty text means none', async () => {
+    await launchProApp([{ rearLuggageKg: 10 }]);
+    await pressButton(/^Luggage/);
+    await typeText('Rear luggage', '');
+    expect(getPressures()).toEqual(['4.0 bar', '5.9 bar']);
+  });
+
   test('the result card names it', async () => {
     await launchProApp([{ frontLuggageKg: 4, rearLuggageKg: 8 }]);
     expect(screen.getByText('Smooth tarmac · Dry · Luggage 12 kg')).toBeOnTheScreen();
