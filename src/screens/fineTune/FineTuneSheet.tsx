@@ -1,6 +1,7 @@
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { createStore, type StoreApi, useStore } from 'zustand';
 
 import { OffsetControl } from './OffsetControl';
 import { Button } from '../../components/buttons/Button';
@@ -9,60 +10,70 @@ import { Sheet, SheetScrollView } from '../../components/layout/Sheet';
 import { useAppState, useRuntime, useTextContext } from '../../db/hooks';
 import { selectActiveProfile, selectIsPro } from '../../db/selectors';
 import { SPACING } from '../../theme/layout';
-import { createRecommendation } from '../../utils/pro/recommendation';
+import { createRecommendation, type Recommendation } from '../../utils/pro/recommendation';
 import { isFineTuned } from '../../utils/profiles/setup';
 import { type BikeSetup, WHEEL_FIELDS, WHEELS } from '../../utils/profiles/types';
 import { describeFineTuneLimit } from '../../utils/text/describeNotices';
 
-function FineTuneControls(): ReactElement {
+/** The offsets of a drag in progress. The app's store, and so the file, changes only on release. */
+type DragStore = StoreApi<Partial<BikeSetup>>;
+
+function useDraggedRecommendation(dragStore: DragStore): Recommendation {
+  const profile = useAppState(selectActiveProfile);
+  const isPro = useAppState(selectIsPro);
+  return createRecommendation({ ...profile, ...useStore(dragStore) }, isPro);
+}
+
+function Preview({ dragStore }: { dragStore: DragStore }): ReactElement {
+  const context = useTextContext();
+  const recommendation = useDraggedRecommendation(dragStore);
+  return <PressureBar recommendation={recommendation} context={context} />;
+}
+
+function OffsetControls({ dragStore }: { dragStore: DragStore }): ReactElement[] {
   const context = useTextContext();
   const { actions } = useRuntime();
-  const isPro = useAppState(selectIsPro);
-  // A drag changes only this preview. The store, and so the file, changes once, on release.
-  const [draggedOffsets, setDraggedOffsets] = useState<Partial<BikeSetup>>({});
-  const profile = { ...useAppState(selectActiveProfile), ...draggedOffsets };
-  const recommendation = createRecommendation(profile, isPro);
-
+  const recommendation = useDraggedRecommendation(dragStore);
   const commitOffsets = useCallback(
     (offsets: Partial<BikeSetup>) => {
-      setDraggedOffsets({});
+      dragStore.setState({}, true);
       actions.updateActiveSetup(offsets);
     },
-    [actions],
+    [actions, dragStore],
   );
 
-  return (
-    <>
-      <View style={styles.preview}>
-        <PressureBar recommendation={recommendation} context={context} />
-      </View>
-      <SheetScrollView>
-        {WHEELS.map((wheel) => (
-          <OffsetControl
-            key={wheel}
-            wheel={wheel}
-            offsetBar={profile[WHEEL_FIELDS[wheel].fineTune]}
-            limitNote={describeFineTuneLimit(recommendation, wheel, context)}
-            onPreview={setDraggedOffsets}
-            onCommit={commitOffsets}
-          />
-        ))}
-        <Button
-          variant="text"
-          label={context.t('fineTune.reset')}
-          isDisabled={!isFineTuned(profile)}
-          onPress={() => commitOffsets({ fineTuneFrontBar: 0, fineTuneRearBar: 0 })}
-        />
-      </SheetScrollView>
-    </>
-  );
+  return WHEELS.map((wheel) => (
+    <OffsetControl
+      key={wheel}
+      wheel={wheel}
+      offsetBar={recommendation.profile[WHEEL_FIELDS[wheel].fineTune]}
+      limitNote={describeFineTuneLimit(recommendation, wheel, context)}
+      onPreview={dragStore.setState}
+      onCommit={commitOffsets}
+    />
+  ));
 }
 
 export function FineTuneSheet({ onClosed }: { onClosed(): void }): ReactElement {
   const { t } = useTranslation();
+  const { actions } = useRuntime();
+  const hasOffsets = useAppState((state) => isFineTuned(selectActiveProfile(state)));
+  // Only Preview and OffsetControls subscribe, so a slider step does not render the sheet.
+  const [dragStore] = useState<DragStore>(() => createStore(() => ({})));
   return (
     <Sheet title={t('fineTune.title')} onClosed={onClosed}>
-      <FineTuneControls />
+      <View style={styles.preview}>
+        <Preview dragStore={dragStore} />
+      </View>
+      <SheetScrollView>
+        <OffsetControls dragStore={dragStore} />
+        <Button
+          variant="text"
+          label={t('fineTune.reset')}
+          isDisabled={!hasOffsets}
+          onPress={() => actions.updateActiveSetup({ fineTuneFrontBar: 0, fineTuneRearBar: 0 })}
+        />
+      </SheetScrollView>
     </Sheet>
   );
 }
