@@ -2,6 +2,7 @@ import type { Unsubscribe } from '../../api/types';
 import { getCacheExpiryTime } from '../../utils/pro/entitlement';
 import { writeEntitlementCache } from '../entitlementCache';
 import type { Runtime } from '../runtime';
+import type { AppState } from '../store';
 import { SERVICE_TIMEOUT_MS, withTimeout } from '../withTimeout';
 import { subscribeSerialTask } from './serialTask';
 
@@ -13,16 +14,22 @@ export function subscribeEntitlementChecks({ store, actions, services }: Runtime
   let expiryTimer: ReturnType<typeof setTimeout> | undefined;
   const checkStore = (): void => void actions.refreshEntitlement();
 
+  function scheduleExpiryCheck({ entitlement, entitlementTime }: AppState): void {
+    clearTimeout(expiryTimer);
+    const expiryTime = entitlement?.isPro ? getCacheExpiryTime(entitlement) : 0;
+    if (expiryTime <= entitlementTime) return;
+    expiryTimer = setTimeout(checkStore, Math.min(expiryTime - Date.now(), MAX_TIMER_DELAY_MS));
+  }
+
   const subscriptions = [
     services.lifecycle.onForeground(checkStore),
     services.billing.onChange(checkStore),
-    store.subscribe(({ entitlement, entitlementTime }) => {
-      clearTimeout(expiryTimer);
-      const expiryTime = entitlement?.isPro ? getCacheExpiryTime(entitlement) : 0;
-      if (expiryTime <= entitlementTime) return;
-      expiryTimer = setTimeout(checkStore, Math.min(expiryTime - Date.now(), MAX_TIMER_DELAY_MS));
+    store.subscribe((state, { entitlement, entitlementTime }) => {
+      if (state.entitlement === entitlement && state.entitlementTime === entitlementTime) return;
+      scheduleExpiryCheck(state);
     }),
   ];
+  scheduleExpiryCheck(store.getState());
   checkStore();
 
   return () => {
