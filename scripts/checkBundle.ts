@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
-import { execSync } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
+import { runCommand } from './runCommand';
 import { FONTS } from '../app.config';
 
 const OUTPUT_DIRECTORY = 'dist';
@@ -21,11 +21,11 @@ function getTotalSizeMb(filePaths: string[]): number {
   return filePaths.reduce((byteCount, filePath) => byteCount + statSync(filePath).size, 0) / 1e6;
 }
 
-execSync(
-  `npx expo export --platform ios --platform android --source-maps --output-dir ${OUTPUT_DIRECTORY}`,
-  {
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-  },
+const platformArguments = ['--platform', 'ios', '--platform', 'android'];
+runCommand(
+  'expo',
+  ['export', ...platformArguments, '--source-maps', '--output-dir', OUTPUT_DIRECTORY],
+  '.',
 );
 
 const { fileMetadata } = readOutputJson<ExportMetadata>('metadata.json');

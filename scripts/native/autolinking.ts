@@ -1,4 +1,4 @@
-import { runCommand } from './runCommand';
+import { runCommand } from '../runCommand';
 
 interface AppleResolution {
   modules: { modules: { class: string }[] }[];

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { checkAndroidProject } from './checkAndroidProject';
 import { checkIosProject } from './checkIosProject';
 import { runCheck } from './runCheck';
-import { runCommand } from './runCommand';
+import { runCommand } from '../runCommand';
 
 const PREBUILD_INPUTS = [
   'app.config.ts',

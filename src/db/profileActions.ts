@@ -44,7 +44,7 @@ export function createProfileActions({ getState, setState }: AppStore): ProfileA
     );
   }
 
-  /** Changes the list's members or order, and keeps `activeProfileId` pointing at a member. */
+  /** Stores `profiles`, and makes `preferredId` active if it is one of them. */
   function setProfileList(
     profiles: Profile[],
     preferredId = getState().settings.activeProfileId,
@@ -81,11 +81,7 @@ export function createProfileActions({ getState, setState }: AppStore): ProfileA
 
     activateProfile(profileId) {
       const state = getState();
-      if (selectActiveProfile(state).id === profileId) return;
-      setState({
-        settings: { ...state.settings, activeProfileId: profileId },
-        weightBaseline: null,
-      });
+      if (selectActiveProfile(state).id !== profileId) setProfileList(state.profiles, profileId);
     },
 
     renameProfile(profile, name) {

@@ -39,7 +39,7 @@ export function createSettingsActions(
 
     async enableReminder(channelName) {
       try {
-        // Only the first call has a timeout: the second waits for the rider's answer.
+        // Only the first call has a timeout: the second waits for user input.
         const isGranted =
           (await withTimeout(notifications.hasPermission(), SERVICE_TIMEOUT_MS)) ||
           (await notifications.requestPermission(channelName));

@@ -1,4 +1,4 @@
-/** How long the store or the notification system may take before it counts as unavailable. */
+/** The timeout after which a device service counts as unavailable. */
 export const SERVICE_TIMEOUT_MS = 10_000;
 
 /** Rejects if `promise` has not settled after `timeoutMs`. The operation itself continues. */

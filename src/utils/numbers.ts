@@ -3,7 +3,7 @@ export interface Range {
   max: number;
 }
 
-/** Absorbs floating-point error, such as that of converting 73 PSI to bar and back. */
+/** The tolerance for floating-point error, such as that of converting 73 PSI to bar and back. */
 const EPSILON = 1e-9;
 
 export function clamp(value: number, { min, max }: Range): number {

@@ -24,7 +24,7 @@ interface CalculatorContentProps {
   onOpenSheet(sheet: CalculatorSheet): void;
 }
 
-/** Only lays out. Each part subscribes to the state it shows, so an edit renders little. */
+/** Each child subscribes to the state it shows, so an edit does not render this component. */
 export const CalculatorContent = memo(function CalculatorContent({
   onOpenSheet,
 }: CalculatorContentProps): ReactElement {

@@ -3,16 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { ProDisclosure } from './ProDisclosure';
 import { SetupNumberField } from './SetupNumberField';
+import { SetupSwitch } from './SetupSwitch';
 import { useSetupChoice, useSetupValue } from './useSetupField';
 import { ChoiceRow } from '../../../components/forms/ChoiceRow';
-import { SwitchRow } from '../../../components/forms/SwitchRow';
 import { Section } from '../../../components/layout/Section';
 import { useAppState, useRuntime, useTextContext } from '../../../db/hooks';
 import { selectActiveProfile } from '../../../db/selectors';
 import { getInputScale } from '../../../utils/profiles/inputScale';
 import { DEFAULT_SETUP, getLuggageKg } from '../../../utils/profiles/setup';
 import { SURFACES } from '../../../utils/profiles/types';
-import { appendUnit, formatQuantity } from '../../../utils/text/formatNumber';
+import { formatInputRange } from '../../../utils/text/describeInputError';
+import { formatQuantity } from '../../../utils/text/formatNumber';
 
 const TYPICAL_PUMP_TEMP_C = 20;
 const TYPICAL_RIDE_TEMP_C = 10;
@@ -28,19 +29,6 @@ function SurfaceRow(): ReactElement {
       options={SURFACES}
       getOptionLabel={(surface) => t(`surfaceShort.${surface}`)}
       getSpokenLabel={(surface) => t(`surface.${surface}`)}
-    />
-  );
-}
-
-function WetRow(): ReactElement {
-  const { t } = useTranslation();
-  const { value, isOptionLocked, onChange } = useSetupChoice('wet');
-  return (
-    <SwitchRow
-      label={t('input.wet')}
-      value={value}
-      isLocked={isOptionLocked(!value)}
-      onChange={onChange}
     />
   );
 }
@@ -77,10 +65,8 @@ function LuggageRows(): ReactElement {
   const { t, weightUnit, language } = context;
   const { actions } = useRuntime();
   const luggageKg = useAppState((state) => getLuggageKg(selectActiveProfile(state)));
-  const maxWeight = appendUnit(
-    String(getInputScale('totalWeightKg', DEFAULT_SETUP, context).max),
-    weightUnit,
-  );
+  const weightScale = getInputScale('totalWeightKg', DEFAULT_SETUP, context);
+  const maxWeight = formatInputRange(weightScale, language).max;
   return (
     <ProDisclosure
       label={t('input.luggage')}
@@ -102,7 +88,7 @@ export function RideSection(): ReactElement {
   return (
     <Section title={t('section.ride')}>
       <SurfaceRow />
-      <WetRow />
+      <SetupSwitch field="wet" />
       <TemperatureRows />
       <LuggageRows />
     </Section>

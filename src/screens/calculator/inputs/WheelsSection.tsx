@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { SetupNumberField } from './SetupNumberField';
+import { SetupSwitch } from './SetupSwitch';
 import { useSetupChoice, useSetupValue } from './useSetupField';
 import { ChoiceRow } from '../../../components/forms/ChoiceRow';
-import { SwitchRow } from '../../../components/forms/SwitchRow';
 import { Section } from '../../../components/layout/Section';
 import { useTextContext } from '../../../db/hooks';
 import coefficients from '../../../utils/pressure/coefficients.json';
@@ -13,7 +13,6 @@ export function WheelsSection(): ReactElement {
   const { t } = useTextContext();
   const bikeType = useSetupValue('bikeType');
   const tireSystem = useSetupChoice('tireSystem');
-  const hasTube = useSetupChoice('hasTube');
   const rimType = useSetupChoice('rimType');
   return (
     <Section title={t('section.wheels')}>
@@ -29,14 +28,7 @@ export function WheelsSection(): ReactElement {
         options={TIRE_SYSTEMS}
         getOptionLabel={(option) => t(`tireSystem.${option}`)}
       />
-      {tireSystem.value === 'clincher' && (
-        <SwitchRow
-          label={t('input.hasTube')}
-          value={hasTube.value}
-          isLocked={hasTube.isOptionLocked(!hasTube.value)}
-          onChange={hasTube.onChange}
-        />
-      )}
+      {tireSystem.value === 'clincher' && <SetupSwitch field="hasTube" />}
       {tireSystem.value !== 'tubular' && (
         <ChoiceRow
           {...rimType}
